@@ -1,0 +1,4 @@
+import { Platform } from 'react-native';
+
+/** The server also serves the web app, so there the API is on the page's own origin. */
+export const API_ORIGIN = Platform.OS === 'web' ? '' : (process.env.EXPO_PUBLIC_API_URL ?? '').replace(/\/+$/, '');

@@ -1,0 +1,26 @@
+import { QueryClient } from '@tanstack/react-query';
+
+import { SAVED_FOR_MS } from '@/storage/savedQueries';
+
+import type { RequestFailure } from './failure';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    defaultError: RequestFailure;
+    /** `persist` keeps the answer on the device, for a quick start and for reading offline. */
+    queryMeta: { persist?: boolean };
+  }
+}
+
+// Calls are always tried and never parked, so a screen can say that it is offline and no write happens late.
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      networkMode: 'always',
+      refetchOnReconnect: 'always',
+      gcTime: SAVED_FOR_MS,
+      retry: (failures, { status }) => status >= 500 && failures < 1,
+    },
+    mutations: { networkMode: 'always' },
+  },
+});

@@ -1,0 +1,29 @@
+import type { Page } from '@contract/envelope';
+import { useInfiniteQuery, type InfiniteData, type QueryKey, type UseInfiniteQueryResult } from '@tanstack/react-query';
+
+import { api } from './client';
+
+interface PagesOptions {
+  queryKey: QueryKey;
+  path: string;
+  params?: object;
+  persist?: boolean;
+  enabled?: boolean;
+}
+
+export type PagesQuery<Row> = UseInfiniteQueryResult<Row[]>;
+
+const allRows = <Row>({ pages }: InfiniteData<Page<Row>>): Row[] => pages.flatMap((page) => page.data);
+
+/** A cursor-paged list, whose `data` is every row fetched so far. `params` are added to the key. */
+export function usePages<Row>({ queryKey, path, params, persist, enabled }: PagesOptions): PagesQuery<Row> {
+  return useInfiniteQuery({
+    queryKey: params ? [...queryKey, params] : queryKey,
+    queryFn: ({ pageParam }) => api.page<Row>(path, { ...params, cursor: pageParam }),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.next,
+    select: allRows<Row>,
+    meta: { persist },
+    enabled,
+  });
+}

@@ -1,0 +1,54 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { DefaultTheme, SplashScreen, Stack, ThemeProvider } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+
+import { queryClient } from '@/api/queryClient';
+import { resumeSession, useSession } from '@/auth/session';
+import { DialogHost } from '@/components/overlay/DialogHost';
+import { ToastHost } from '@/components/overlay/Toast';
+import { useConnectionWatch } from '@/hooks/useConnectionWatch';
+import { useSocketConnection } from '@/realtime/socket';
+import { colors } from '@/theme';
+import { fontFiles } from '@/theme/fontFiles';
+
+void SplashScreen.preventAutoHideAsync();
+
+const navigationTheme = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: colors.accent, background: colors.white, border: colors.line },
+};
+
+export function AppRoot(): ReactElement | null {
+  const [fontsLoaded, fontError] = useFonts(fontFiles);
+  const restored = useSession((session) => session.restored);
+  const signedIn = useSession((session) => session.token !== null);
+  const ready = restored && (fontsLoaded || !!fontError);
+  useConnectionWatch();
+  useSocketConnection();
+
+  useEffect(() => void resumeSession(), []);
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+
+  if (!ready) return null;
+  // A route whose guard fails falls back to `index`, which knows where the visitor belongs.
+  return (
+    <QueryClientProvider client={queryClient}>
+      <ThemeProvider value={navigationTheme}>
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="index" />
+          <Stack.Protected guard={!signedIn}>
+            <Stack.Screen name="welcome" />
+          </Stack.Protected>
+          <Stack.Protected guard={signedIn}>
+            <Stack.Screen name="onboarding" />
+          </Stack.Protected>
+        </Stack>
+        <DialogHost />
+        <ToastHost />
+      </ThemeProvider>
+    </QueryClientProvider>
+  );
+}

@@ -1,0 +1,34 @@
+import { Redirect, Stack, useUnstableGlobalHref } from 'expo-router';
+import { useEffect, useRef, type ReactElement } from 'react';
+
+import { signOutHere } from '@/api/auth';
+import { useMe } from '@/api/profiles';
+import { useSession } from '@/auth/session';
+import { Button } from '@/components/Button';
+import { Screen } from '@/components/Screen';
+import { ErrorState, LoadingState } from '@/components/state/States';
+import { useStrings } from '@/i18n';
+import { commonStrings } from '@/i18n/en/common';
+
+/** Lets through only a signed-in member with a complete profile, and remembers where anyone else was heading. */
+export function MemberGate(): ReactElement {
+  const t = useStrings(commonStrings);
+  const signedIn = useSession((session) => session.token !== null);
+  const { data: me, error, refetch } = useMe();
+  const admitted = signedIn && !!me?.complete;
+  const arrivedAt = useRef(useUnstableGlobalHref());
+
+  useEffect(() => {
+    if (admitted) arrivedAt.current = '';
+    useSession.setState({ destination: arrivedAt.current || null });
+  }, [admitted]);
+
+  if (admitted) return <Stack screenOptions={{ headerShown: false }} />;
+  if (!signedIn) return <Redirect href="/welcome" />;
+  if (me) return <Redirect href="/onboarding" />;
+  return (
+    <Screen header="none" footer={error && <Button variant="plain" label={t('signOut')} onPress={signOutHere} />}>
+      {error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />}
+    </Screen>
+  );
+}

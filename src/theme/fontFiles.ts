@@ -1,0 +1,13 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
+
+import { fonts } from '.';
+
+export const fontFiles = {
+  [fonts.regular]: Inter_400Regular,
+  [fonts.medium]: Inter_600SemiBold,
+  [fonts.bold]: Inter_700Bold,
+  [fonts.heavy]: Inter_800ExtraBold,
+};
