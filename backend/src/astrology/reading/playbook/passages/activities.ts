@@ -1,0 +1,96 @@
+import type { Category } from '../../../../../../contract/catalog';
+
+/** Opens "Something to try": a small game that needs no particular venue and can take in a group. */
+export const ACTIVITIES: Record<Category, readonly string[]> = {
+  coffee: [
+    'Review your drinks in the manner of wine critics. The first to say “notes of” with a straight face wins.',
+    'Draw your neighbourhoods on a napkin. Mark the one spot on each that a visitor would miss.',
+    'Invent a five-point scale for judging cafés. Rate this one, and be ready to defend the marks for chairs.',
+    'Pick the pastry or biscuit that best sums up your week. You needn’t buy it, though you must explain.',
+    'Each find the seventh most recent photo you’re happy to show. Tell its story before your cup is empty.',
+  ],
+  food: [
+    'Each nominate the dish you expect to be best. Hold a short, solemn prize-giving once the plates are clear.',
+    'Build your ideal three courses from meals you have really eaten. Every course has to come with its story.',
+    'Choose one flavour on the table and try to name what’s in it. Confident wrong guesses earn half a point.',
+    'Look for something neither of you has tasted. If it suits you both, split it and give one-word reviews.',
+    'Design the restaurant you would open together. Get as far as the name and your first serious falling-out.',
+  ],
+  drinks: [
+    'Invent an alcohol-free cocktail named after each other. Every ingredient must be justified by something you’ve heard.',
+    'Take turns proposing toasts to underrated things. Start with dry socks, and raise whatever you already have.',
+    'Each tell two true stories and one invented one. Allow a single question across the table before guessing.',
+    'Choose the oddest object in the bar. Compete to give the most convincing account of how it got there.',
+    'Write a pub quiz round about your own lives. Five questions each is enough, and wild guessing is encouraged.',
+  ],
+  outdoors: [
+    'Each choose a colour and photograph five things in it. Compare collections when you next stop.',
+    'Stand still for one minute and count the different sounds. Whoever hears more chooses where you pause next.',
+    'Give grand names to the landmarks around you. By the end, an ordinary puddle should have a history.',
+    'Find one plant or bird that neither of you can name. Christen it yourselves before looking it up.',
+    'Hunt for the oldest thing in sight. Rocks are allowed only if you can make a case for one.',
+  ],
+  sport: [
+    'Set one shared target that you can reach comfortably. Celebrate it as though there were cameras.',
+    'Teach each other your favourite warm-up move. The sillier it looks, the more seriously it should be done.',
+    'Commentate on one minute of the session as if it were a final. Be generous about the athletes.',
+    'Each ask for one tip, and give only that one. Try it for five minutes before passing judgement.',
+    'Watch for one thing the other does well. Mention it at the next breather, with technical detail.',
+  ],
+  culture: [
+    'Each pick one detail you would take home if you could. Guess the other’s choice before revealing yours.',
+    'Give what you see a new and more honest title. The one that makes you both laugh stands.',
+    'Compose a six-word review apiece. Swap them at the same moment, so nobody can adjust their opinion.',
+    'Look out for something you suspect everyone else has missed. Trade discoveries when there’s a chance to speak.',
+    'Choose the part you liked least and argue that it’s genius. See whether you convince yourself by accident.',
+  ],
+  music: [
+    'Each follow a single instrument or voice through one piece. Compare notes, as you’ll have heard different things.',
+    'Pick a tune and decide what film scene it belongs under. Pitch your scenes in the next gap.',
+    'Agree a small signal that means “I love this bit”. See whether you ever make it at the same time.',
+    'Start a playlist with one thing you hear together. Each add the track it reminded you of.',
+    'Name the band you two would form. Settle who plays what, and why you eventually split up.',
+  ],
+  games: [
+    'Appoint a nearby object as the trophy. Whoever wins it owes a ten-second acceptance speech.',
+    'Write down secret predictions of who wins and how. Open them after the last move.',
+    'Play one round on the same side, if the game allows. Scheming together is very informative.',
+    'Let whoever loses a round invent a house rule. It lasts for one round, however regrettable.',
+    'Give an award for the most magnificent blunder. Nominations stay open until the game is over.',
+  ],
+  learning: [
+    'Explain one new idea to each other as if to a six-year-old. The listener may ask why three times.',
+    'Keep a joint list of words you hadn’t met before. Work one into conversation before you leave.',
+    'Each save your best mistake of the session. Present it afterwards with the pride it deserves.',
+    'Set each other a one-question exam on what you’ve covered. Mark it with outrageous generosity.',
+    'Predict which part you’ll each find hardest. Check at the end, since people often underrate themselves.',
+  ],
+  wellness: [
+    'Describe your mood as a weather report before you begin. Issue an updated forecast at the end.',
+    'Each choose one worry to leave at the door. It can stay unnamed, and collecting it afterwards is optional.',
+    'Notice the moment when your shoulders finally drop. Compare timings later, with no prize for being first.',
+    'Share a full minute of doing nothing at all. Guess when it’s up, and see whose clock runs fast.',
+    'Trade the smallest habit that makes your day better. It only qualifies if it takes under two minutes.',
+  ],
+  volunteering: [
+    'Guess how much you’ll get done between you. Keep a tally, and round up with a clear conscience.',
+    'Ask someone experienced what newcomers always get wrong. Make it your joint mission to get that right.',
+    'Offer to take the dullest job as a pair. Give yourselves impressive titles for the duration.',
+    'Swap tasks halfway through, if the organiser agrees. Hand over with one tip from your brief career.',
+    'Each learn the name of one other person involved. Report back with something good about them.',
+  ],
+  date: [
+    'Make three flattering guesses about each other. The wrong ones usually lead to the better stories.',
+    'Plan an imaginary day out on a budget of pocket change. Take turns adding a stop.',
+    'Invent a more dramatic story of how you met. Add a line each until it involves a helicopter.',
+    'Show each other one photo that makes you happy. Explain what was going on just outside the frame.',
+    'Trade very small green flags, such as returning the trolley. See how many you already share.',
+  ],
+  other: [
+    'Each predict one thing that happens before the plan is over. The closer guess earns the title of oracle.',
+    'Draft three rules for anyone attempting this plan after you. Base at least one on bitter experience.',
+    'Take one photo that sums this up, with no people in it. Agreeing on the subject is the game.',
+    'Invent a tradition for this kind of outing. Observe it at once, as though it were centuries old.',
+    'Decide what category this plan should have had. You’re allowed two words and one veto each.',
+  ],
+};

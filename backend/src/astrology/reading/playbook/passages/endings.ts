@@ -1,0 +1,96 @@
+import type { Category } from '../../../../../../contract/catalog';
+
+/** Opens "How to wrap up": the last minutes of the plan. What comes after belongs to the follow-ups. */
+export const ENDINGS: Record<Category, readonly string[]> = {
+  coffee: [
+    'Leave while there’s still something to say, which is the great advantage of coffee.',
+    'Carrying the cups back is a natural signal that needs no speech.',
+    'When the last mouthful has gone cold, name the bit of the conversation you liked best.',
+    'Say a proper goodbye at the café door, after checking you aren’t walking the same way.',
+    'Give a five-minute warning before your last sip, so no story is left stranded.',
+  ],
+  food: [
+    'Settle up without a wrestling match, and thank whoever fed you.',
+    'Name the best mouthful of the meal while you find your coats.',
+    'Dessert is optional, and declining it is no comment on the company.',
+    'Sit for five minutes after the plates go, as meals often save their best talk.',
+    'Divide any leftovers with great ceremony, and let that be the finale.',
+  ],
+  drinks: [
+    'Finish on a glass of water, and check that you each have a safe way home.',
+    '“That’s me done” is a complete farewell, whatever is left in the glass.',
+    'Go at the time you intended, while the stories are still on their first telling.',
+    'Close your tabs and say goodbye outside, where you can hear it.',
+    'Leave the bar on a laugh, and make your own ways home.',
+  ],
+  outdoors: [
+    'Head back with energy to spare, and part somewhere with people and transport.',
+    'Take one last look at the view before the phones come out.',
+    'Check the ground for litter and gloves, then each name a favourite spot.',
+    'Call it a day when the first of you gets cold or tired.',
+    'Use the last few minutes outside to finish any story the scenery interrupted.',
+  ],
+  sport: [
+    'Cool down together, and give each other one honest compliment on the effort.',
+    'Stop while you both have something left, and stairs remain a possibility.',
+    'End with a brief post-session interview, in which everyone credits the team.',
+    'Say your goodbyes over a stretch, before anybody gets cold.',
+    'Whatever the numbers say, thank each other for getting you out of the house.',
+  ],
+  culture: [
+    'Allow ten minutes by the exit, where the real opinions come out.',
+    'Before parting, each name the one thing you expect to remember in a year.',
+    'Keep a ticket or leaflet, if there is one, as a future bookmark.',
+    'Leave before your attention does, and feel no guilt about anything you missed.',
+    'Decide on the way out who you would each send to see it.',
+  ],
+  music: [
+    'Let your ears settle before goodbye, and compare the tunes stuck in your heads.',
+    'Write down the name of the piece you both liked before it escapes.',
+    'When the music stops, let any rush go ahead and part at your leisure.',
+    'Agree on the best three minutes you heard, or enjoy failing to.',
+    'Give each other one song for the journey home.',
+  ],
+  games: [
+    'Announce the last round before it starts, so nobody ends on an ambush.',
+    'Pack up together, and let the loser have the final word on what happened.',
+    'Record the score somewhere, as memories of it tend to improve.',
+    'Finish on a close game if you get one, and congratulate each other like professionals.',
+    'Stop one round before you’re tired of playing.',
+  ],
+  learning: [
+    'Before you go, each say one thing you didn’t know when you arrived.',
+    'Photograph your notes or handiwork, however they turned out.',
+    'Leave with one question still unanswered, and call it homework.',
+    'Give each other a one-line school report, with the emphasis on effort.',
+    'Thank whoever did the teaching, even if it was one of you.',
+  ],
+  wellness: [
+    'Have some water, and keep the goodbye as unhurried as the session.',
+    'Leave your phones off until you’ve parted, to make the calm last.',
+    'A short, sleepy farewell is a sign that it worked.',
+    'Sit for a moment before rejoining the world, and say what felt good.',
+    'Each pick one bit of the session to try again at home.',
+  ],
+  volunteering: [
+    'Put things back where they live, and look at what you got done.',
+    'Tell the organiser you’re off, then thank each other as well.',
+    'Finish when your shift does, since there is always more to do.',
+    'While you clean up, mention one thing you saw the other do well.',
+    'Ask where your work goes next, and take that thought home.',
+  ],
+  date: [
+    'End the date with something true, even if it’s simply thanks for coming.',
+    'Ask what sort of goodbye they’d like, which is more charming than guessing.',
+    'Nobody owes a decision at the end of a date, so part without asking for one.',
+    'Tell them your favourite moment of the date, then let the goodbye be short.',
+    'Finish the date a little before you want to, and head home separately.',
+  ],
+  other: [
+    'A plan like this has no built-in ending, so one of you should cheerfully call it.',
+    'Before you part, agree on the one-line version you’ll tell people.',
+    'Finish by comparing what you expected with what you got.',
+    'Give the plan marks out of ten, with the company excluded from judging.',
+    'Thank whoever thought this up, since odd ideas take courage to post.',
+  ],
+};

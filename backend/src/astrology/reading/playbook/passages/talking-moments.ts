@@ -1,0 +1,96 @@
+import type { Category } from '../../../../../../contract/catalog';
+
+/** Opens "Things to talk about": when and how conversation fits into this kind of plan. */
+export const TALKING_MOMENTS: Record<Category, readonly string[]> = {
+  coffee: [
+    'One good subject lasts about a cup, so there’s no need to hurry.',
+    'Small talk can have the queue, with these kept for sitting down.',
+    'Coffee is nearly all conversation, so it helps to have spares.',
+    'The wait for a drink to cool is just long enough for a real question.',
+    'When you both reach for your cups at once, change the subject.',
+  ],
+  food: [
+    'Get the food chosen first, since nobody listens well while deciding.',
+    'Time your questions for when the other mouth is empty.',
+    'Whoever has more left on the plate should do the listening.',
+    'The gap before the food appears is made for a long answer.',
+    'A meal has room for detours, so let one story lead to another.',
+  ],
+  drinks: [
+    'Over drinks, questions that lead to stories travel furthest.',
+    'If the room gets noisy, short questions survive best.',
+    'Put the glasses down for a while and let a subject run.',
+    'Bar talk thrives on opinions, so ask for some.',
+    'Once you’ve found somewhere to perch, move on from how the week went.',
+  ],
+  outdoors: [
+    'Talking comes easier when you’re both looking at the view.',
+    'Outdoors, a silence counts as admiring the scenery, so take your time.',
+    'Keep the longer questions for level ground or a sit-down.',
+    'Let the surroundings interrupt, and pick the thread up later.',
+    'Fresh air suits rambling answers, so leave room for them.',
+  ],
+  sport: [
+    'Talk in the warm-up and the breaks, when there’s breath to spare.',
+    'Ask before a hard effort, and collect the answer after it.',
+    'A water break holds exactly one good question.',
+    'Nobody is eloquent at full stretch, so keep these for the cool-down.',
+    'When you need a rest and won’t admit it, ask something.',
+  ],
+  culture: [
+    'Any queue or interval is your chance to talk about something else.',
+    'Give what you came to see your attention, and chat around the edges.',
+    'When you run out of clever remarks, come back to each other.',
+    'Some of this may call for whispers, so save the big subjects.',
+    'Once you’ve reviewed what’s in front of you, widen the programme.',
+  ],
+  music: [
+    'Let the music have its turn, and talk in the gaps.',
+    'The wait before the first note is your best time for talking.',
+    'Keep these for a break, since no question improves when shouted.',
+    'Between pieces there’s time for a question, even if the answer has to wait.',
+    'Step away from the sound when you want a proper conversation.',
+  ],
+  games: [
+    'Chat between rounds, as a question mid-turn looks like sabotage.',
+    'Setting up leaves your hands busy and your minds free.',
+    'While the scores are being added up, get to know the opposition.',
+    'A game fills its own silences, so use these when you fancy.',
+    'After a heavy defeat, a change of subject is a kindness.',
+  ],
+  learning: [
+    'Use the break to find out what else you each know about.',
+    'When your brains are full, switch to subjects you chose yourselves.',
+    'Keep the chat for the pauses, like the model pupils you are.',
+    'You’re already in the mood for asking questions, so spare some for each other.',
+    'After a spell as beginners, it’s a relief to discuss something familiar.',
+  ],
+  wellness: [
+    'Keep the session peaceful, and talk on either side of it.',
+    'Conversation tends to come back slowly afterwards, so start with something easy.',
+    'The minutes spent gathering your things are good for an unhurried question.',
+    'Rested people give better answers, so these can wait until the end.',
+    'Low voices and long pauses suit this sort of plan.',
+  ],
+  volunteering: [
+    'Repetitive jobs are the best ones for talking.',
+    'Once your hands know the task, your heads are free.',
+    'Expect interruptions from the work, and enjoy a conversation in episodes.',
+    'Hear the briefing out, then chat as you get on with it.',
+    'Any wait for instructions is long enough to learn something about each other.',
+  ],
+  date: [
+    'On a date, the follow-up question is where the charm is.',
+    'Leave jobs and exes for later, and start with what you enjoy.',
+    'People are at their most appealing on a favourite subject.',
+    'Offer a story for each one you’re told, and it won’t feel like an interview.',
+    'If the date goes silent for a moment, smile and try one of these.',
+  ],
+  other: [
+    'See how much talking this plan allows, and fit these in where they go.',
+    'The plan itself should supply the first ten minutes of conversation.',
+    'When you’ve worked out what you’re doing, move on to who you’re with.',
+    'Even an unusual plan has some waiting about, which is where these come in.',
+    'With no script for this kind of outing, any subject is in order.',
+  ],
+};
