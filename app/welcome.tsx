@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { Screen } from '@/components/Screen';
-
-export default function WelcomeRoute(): ReactElement {
-  return <Screen header="none" />;
-}
+export { Welcome as default } from '@/features/sign-in/Welcome';

@@ -1,11 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { Query, QueryClient } from '@tanstack/react-query';
-import {
-  persistQueryClientRestore,
-  persistQueryClientSubscribe,
-  type PersistedClient,
-} from '@tanstack/react-query-persist-client';
+import { dehydrate, hydrate, type DehydratedState, type Query, type QueryClient } from '@tanstack/react-query';
 import Constants from 'expo-constants';
 
 export const SAVED_FOR_MS = 7 * 24 * 60 * 60 * 1000;
@@ -13,10 +8,16 @@ export const SAVED_FOR_MS = 7 * 24 * 60 * 60 * 1000;
 // Android holds about 2 MB under one key, and a character can take three bytes.
 const MOST_CHARACTERS = 600_000;
 
-/** Keeps the most recent answers that fit. One that failed to refresh is saved as its last good answer. */
-export function serializeNewest(saved: PersistedClient, room = MOST_CHARACTERS): string {
-  const queries = saved.clientState.queries
-    .map((query) => ({ ...query, state: { ...query.state, status: 'success', error: null, fetchFailureReason: null } }))
+type SavedQuery = DehydratedState['queries'][number];
+
+const isSaved = (query: Query): boolean => query.meta?.persist === true && query.state.data !== undefined;
+
+/** The most recent answers that fit in `room`. One that failed to refresh is kept as its last good answer. */
+export function newestThatFit(queries: SavedQuery[], room: number): SavedQuery[] {
+  const good = { status: 'success', error: null, fetchFailureReason: null, isInvalidated: true } as const;
+  return queries
+    .filter(({ state }) => Date.now() - state.dataUpdatedAt < SAVED_FOR_MS)
+    .map((query) => ({ ...query, state: { ...query.state, ...good } }))
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
     .filter((query) => {
       const { length } = JSON.stringify(query);
@@ -24,17 +25,19 @@ export function serializeNewest(saved: PersistedClient, room = MOST_CHARACTERS):
       room -= length;
       return true;
     });
-  return JSON.stringify({ ...saved, clientState: { mutations: [], queries } });
 }
-
-const isSaved = (query: Query): boolean => query.meta?.persist === true && query.state.data !== undefined;
 
 /** Restores one account's `meta: { persist: true }` queries and keeps saving them, until the result is called. */
 export async function keepQueriesSaved(queryClient: QueryClient, userId: string): Promise<() => void> {
+  const owner = `${userId}@${Constants.expoConfig?.version}`;
   let stopped = false;
   const persister = createAsyncStoragePersister({
     key: 'local-plans.queries',
-    serialize: serializeNewest,
+    serialize: ({ clientState, ...saved }) =>
+      JSON.stringify({
+        ...saved,
+        clientState: { queries: newestThatFit(clientState.queries as SavedQuery[], MOST_CHARACTERS) },
+      }),
     storage: {
       getItem: AsyncStorage.getItem,
       removeItem: AsyncStorage.removeItem,
@@ -42,18 +45,19 @@ export async function keepQueriesSaved(queryClient: QueryClient, userId: string)
       setItem: async (key, value) => (stopped ? undefined : AsyncStorage.setItem(key, value)),
     },
   });
-  const options = {
-    queryClient: queryClient as never,
-    persister,
-    buster: `${userId}@${Constants.expoConfig?.version}`,
-  };
 
-  // A cache that can't be read is dropped, and the app starts without it.
-  await persistQueryClientRestore({ ...options, maxAge: SAVED_FOR_MS }).catch(() => undefined);
-  await queryClient.invalidateQueries({ refetchType: 'none' });
-  const unsubscribe = persistQueryClientSubscribe({
-    ...options,
-    dehydrateOptions: { shouldDehydrateQuery: isSaved as never },
+  try {
+    const saved = await persister.restoreClient();
+    if (saved?.buster === owner && Date.now() - saved.timestamp < SAVED_FOR_MS)
+      hydrate(queryClient, saved.clientState as DehydratedState);
+  } catch {
+    // The app starts without a cache that can't be read, and the next save replaces it.
+  }
+
+  const unsubscribe = queryClient.getQueryCache().subscribe(({ type, query }) => {
+    if (!query.meta?.persist || (type !== 'updated' && type !== 'removed')) return;
+    const clientState = dehydrate(queryClient, { shouldDehydrateQuery: isSaved });
+    void persister.persistClient({ buster: owner, timestamp: Date.now(), clientState });
   });
   return () => {
     stopped = true;

@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { Screen } from '@/components/Screen';
-
-export default function MeRoute(): ReactElement {
-  return <Screen header="tab" />;
-}
+export { MeScreen as default } from '@/features/me/MeScreen';

@@ -9,7 +9,7 @@ import { Button } from '../Button';
 import { Row } from '../Row';
 import { Text } from '../Text';
 import { useOpenDialog } from './dialogs';
-import { Sheet } from './Sheet';
+import { SheetFrame } from './SheetFrame';
 
 /** Draws whatever `askToConfirm` or `askToChoose` is waiting on. */
 export function DialogHost(): ReactElement | null {
@@ -20,13 +20,13 @@ export function DialogHost(): ReactElement | null {
 
   if ('menu' in dialog) {
     return (
-      <Sheet visible title={dialog.menu.title} onClose={dismiss}>
+      <SheetFrame title={dialog.menu.title} onClose={dismiss}>
         <View>
           {dialog.menu.options.map(({ value, label, ...look }) => (
             <Row key={label} title={label} trailing={null} onPress={() => dialog.answer(value)} {...look} />
           ))}
         </View>
-      </Sheet>
+      </SheetFrame>
     );
   }
 

@@ -1,59 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ReactElement } from 'react';
 
-import { useStrings } from '@/i18n';
-import { commonStrings } from '@/i18n/en/common';
-import { colors, radius, size, space } from '@/theme';
+import { Overlays } from './Overlays';
+import { SheetFrame, type SheetFrameProps } from './SheetFrame';
 
-import { IconButton } from '../IconButton';
-import { Text } from '../Text';
-
-export interface SheetProps {
-  visible: boolean;
-  title: string;
-  onClose: () => void;
-  footer?: ReactNode;
-  children: ReactNode;
+/** Rises from the bottom. Its content is mounted only while it is visible. */
+export function Sheet({ visible, ...frame }: SheetFrameProps & { visible: boolean }): ReactElement | null {
+  return visible ? <SheetFrame {...frame} above={<Overlays />} /> : null;
 }
-
-export function Sheet({ visible, title, onClose, footer, children }: SheetProps): ReactElement | null {
-  const t = useStrings(commonStrings);
-  const insets = useSafeAreaInsets();
-  if (!visible) return null;
-  return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + space.xl }]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View style={[styles.sheet, { paddingBottom: insets.bottom + space.lg }]}>
-          <View style={styles.head}>
-            <Text role="heading" variant="header" style={styles.title}>
-              {title}
-            </Text>
-            <IconButton icon="close" label={t('close')} onPress={onClose} />
-          </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-            {children}
-          </ScrollView>
-          {!!footer && <View style={styles.footer}>{footer}</View>}
-        </View>
-      </KeyboardAvoidingView>
-    </Modal>
-  );
-}
-
-const styles = StyleSheet.create({
-  scrim: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', backgroundColor: colors.scrim },
-  sheet: {
-    width: '100%',
-    maxWidth: size.column,
-    flexShrink: 1,
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
-    backgroundColor: colors.white,
-  },
-  head: { flexDirection: 'row', alignItems: 'center', padding: space.md, paddingLeft: space.gutter },
-  title: { flex: 1 },
-  body: { paddingHorizontal: space.gutter, paddingBottom: space.xs, gap: space.lg },
-  footer: { paddingHorizontal: space.gutter, paddingTop: space.md, gap: space.sm },
-});

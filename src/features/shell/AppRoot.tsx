@@ -5,12 +5,13 @@ import { useEffect, type ReactElement } from 'react';
 
 import { queryClient } from '@/api/queryClient';
 import { resumeSession, useSession } from '@/auth/session';
-import { DialogHost } from '@/components/overlay/DialogHost';
-import { ToastHost } from '@/components/overlay/Toast';
+import { Overlays } from '@/components/overlay/Overlays';
 import { useConnectionWatch } from '@/hooks/useConnectionWatch';
 import { useSocketConnection } from '@/realtime/socket';
 import { colors } from '@/theme';
 import { fontFiles } from '@/theme/fontFiles';
+
+import { GestureRoot } from './GestureRoot';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -35,20 +36,22 @@ export function AppRoot(): ReactElement | null {
   if (!ready) return null;
   // A route whose guard fails falls back to `index`, which knows where the visitor belongs.
   return (
-    <QueryClientProvider client={queryClient}>
-      <ThemeProvider value={navigationTheme}>
-        <Stack screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="index" />
-          <Stack.Protected guard={!signedIn}>
-            <Stack.Screen name="welcome" />
-          </Stack.Protected>
-          <Stack.Protected guard={signedIn}>
-            <Stack.Screen name="onboarding" />
-          </Stack.Protected>
-        </Stack>
-        <DialogHost />
-        <ToastHost />
-      </ThemeProvider>
-    </QueryClientProvider>
+    <GestureRoot>
+      <QueryClientProvider client={queryClient}>
+        <ThemeProvider value={navigationTheme}>
+          <Stack screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="index" />
+            <Stack.Protected guard={!signedIn}>
+              <Stack.Screen name="welcome" />
+              <Stack.Screen name="sign-in" />
+            </Stack.Protected>
+            <Stack.Protected guard={signedIn}>
+              <Stack.Screen name="onboarding" />
+            </Stack.Protected>
+          </Stack>
+          <Overlays />
+        </ThemeProvider>
+      </QueryClientProvider>
+    </GestureRoot>
   );
 }

@@ -1,0 +1,29 @@
+import type { OwnProfile } from '@contract/profiles';
+import type { Href } from 'expo-router';
+
+import type { IconName } from '@/components/Icon';
+import type { meStrings } from '@/i18n/en/me';
+
+type TextKey = Parameters<typeof meStrings.t>[0];
+
+interface MenuRow {
+  label: TextKey;
+  icon: IconName;
+  href: Href;
+  /** For a row that not every member has. */
+  shownTo?: (me: OwnProfile) => boolean;
+}
+
+export const ME_MENU: { title: TextKey; rows: MenuRow[] }[] = [
+  {
+    title: 'groups.activity',
+    rows: [
+      { label: 'rows.plans', icon: 'calendar-outline', href: '/my-plans' },
+      { label: 'rows.readings', icon: 'sparkles-outline', href: '/readings' },
+    ],
+  },
+  {
+    title: 'groups.profile',
+    rows: [{ label: 'rows.signs', icon: 'planet-outline', href: '/signs' }],
+  },
+];
