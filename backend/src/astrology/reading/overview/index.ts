@@ -1,10 +1,12 @@
 import { DIMENSIONS, type Dimension } from '../../../../../contract/zodiac';
 import { choose } from '../../choose';
 import { bandOf, type Scene } from '../scene';
+import { chooseAfter } from './echoes';
 import { withNames } from './names';
 import { PAIRING_FOR, sunPairOf } from './pairing';
 import { DIMENSION_PASSAGES } from './passages/dimensions';
 import { HEADLINES } from './passages/headlines';
+import { LESSONS } from './passages/lessons';
 import { PORTRAITS } from './passages/portraits';
 import { FRICTIONS, QUIBBLES, STRENGTHS } from './passages/summaries';
 import type { PairingOf, Passages, Topic } from './passages/types';
@@ -25,7 +27,10 @@ function headlinesFor<Of extends Topic>(scene: Scene, topic: Of): Passages {
 }
 
 function stylesFor<Of extends Topic>(scene: Scene, topic: Of): Passages {
-  return DIMENSION_PASSAGES[topic].styles[pairingOf(scene, topic)];
+  const styles = DIMENSION_PASSAGES[topic].styles[pairingOf(scene, topic)];
+  if (topic !== 'growth') return styles;
+  // An angle says nothing of who is who, so half of all readings speak of the two signs instead.
+  return choose([styles, LESSONS[sunPairOf(scene.a.signs.sun, scene.b.signs.sun)]], `${scene.id}:growth`);
 }
 
 /** The headline, and a summary of the two suns, their highest score and their lowest. */
@@ -35,13 +40,13 @@ export function writeOverview(scene: Scene): { headline: string; summary: string
   const strongest = topicOf(scene, ranked[0]);
   const weakest = ranked[ranked.length - 1];
   const cautions = bandOf(scores[weakest]) === 'low' ? FRICTIONS : QUIBBLES;
+
+  const portrait = choose(PORTRAITS[sunPairOf(a.signs.sun, b.signs.sun)], `${id}:portrait`);
+  const strength = chooseAfter(portrait, STRENGTHS[strongest], `${id}:strength`);
+  const friction = chooseAfter(strength, cautions[topicOf(scene, weakest)], `${id}:friction`);
   return {
     headline: choose(headlinesFor(scene, strongest), `${id}:headline`),
-    summary: [
-      choose(PORTRAITS[sunPairOf(a.signs.sun, b.signs.sun)], `${id}:portrait`),
-      choose(STRENGTHS[strongest], `${id}:strength`),
-      choose(cautions[topicOf(scene, weakest)], `${id}:friction`),
-    ].join(' '),
+    summary: `${portrait} ${strength} ${friction}`,
   };
 }
 
@@ -49,6 +54,6 @@ export function writeOverview(scene: Scene): { headline: string; summary: string
 export function writeDimensionText(scene: Scene, key: Dimension): string {
   const topic = topicOf(scene, key);
   const style = choose(stylesFor(scene, topic), `${scene.id}:${key}:style`);
-  const outlook = choose(DIMENSION_PASSAGES[topic].outlooks[bandOf(scene.scores[key])], `${scene.id}:${key}:outlook`);
-  return `${withNames(style, scene)} ${outlook}`;
+  const outlooks = DIMENSION_PASSAGES[topic].outlooks[bandOf(scene.scores[key])];
+  return `${withNames(style, scene)} ${chooseAfter(style, outlooks, `${scene.id}:${key}:outlook`)}`;
 }

@@ -95,7 +95,7 @@ export const HEADLINES: ByPairing = {
       'An Exchange Programme for Two',
       'You Do It How?',
       'Odd Angle, Excellent View',
-      'Nothing in Common, Lots to Learn',
+      'Different Planets, Lots to Learn',
       'Each Other’s Plot Twist',
     ],
     opposition: ['The Other Half of the Map', 'Opposite Ends, Same Seesaw', 'Everything You Left Out'],

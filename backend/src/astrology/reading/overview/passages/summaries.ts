@@ -7,7 +7,7 @@ export const STRENGTHS: Record<Topic, Passages> = {
     'Your best card is spark, which can turn a dull wait into the good part.',
     'Spark tops your chart, so let yourselves be a bit sillier than planned.',
     'What you have most of is spark, and it needs very little encouragement.',
-    'The headline act is spark: you are apt to find each other good value.',
+    'The headline act is spark, since you are apt to find each other entertaining.',
     'Lean on your spark, because amusing each other looks like the easiest job here.',
   ],
   attraction: [
@@ -32,7 +32,7 @@ export const STRENGTHS: Record<Topic, Passages> = {
     'Your top score is communication, handy for sorting out nearly everything else.',
     'Communication carries this pairing, with one good question likely to last you ages.',
     'Count on communication first, as you have a way of getting each other’s point.',
-    'The main attraction is communication, tangents and footnotes very much included.',
+    'The star turn is communication, tangents and footnotes very much included.',
     'Nothing here outscores communication, so when in doubt, say the thing.',
   ],
   openness: [
@@ -66,7 +66,7 @@ export const STRENGTHS: Record<Topic, Passages> = {
     'Everyday fit leads, meaning less time on logistics and more on each other.',
     'The sturdy part is everyday fit, right down to splitting a bill without arithmetic.',
     'Rely on your everyday fit, which can get a nice time out of a wet Wednesday.',
-    'Where you shine is everyday fit, being easy to have around in small ways.',
+    'You shine at everyday fit, the art of being easy to have around.',
   ],
   initiative_pace: [
     'Pace is your strong suit, so ideas stand a good chance of becoming outings.',
@@ -84,7 +84,7 @@ export const FRICTIONS: Record<Topic, Passages> = {
   spark: [
     'Spark is the slow starter, so judge nothing by the first ten minutes.',
     'The spark may need coaxing, and a shared task does that better than charm.',
-    'Go easy on the spark, which could be running a little behind the rest of you.',
+    'Give the spark a head start, perhaps with the silliest thing that happened this week.',
     'Spark scores lowest, a good excuse to drop the performance and just be curious.',
     'Less comes free in the way of spark, so bring something you love talking about.',
   ],
@@ -125,7 +125,7 @@ export const FRICTIONS: Record<Topic, Passages> = {
   ],
   growth: [
     'Growth is the sleepy corner, so any adventure may have to be deliberate.',
-    'The risk is too little growth, easily met by trying something new to you both.',
+    'Growth is in shorter supply, easily topped up by trying something new to you both.',
     'Growth scores lowest, meaning you might let each other off rather lightly.',
     'You may have to go looking for growth, perhaps by disagreeing on purpose.',
     'There is less push towards growth, so a rut could get comfortable before you notice.',

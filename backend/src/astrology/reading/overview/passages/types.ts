@@ -2,7 +2,7 @@ import type { Dimension, SIGNS } from '../../../../../../contract/zodiac';
 import type { Aspect, ELEMENTS, MODALITIES } from '../../../signs';
 import type { ScoreBand } from '../../scene';
 
-/** Whole sentences that are equally true. A slot such as `{fire}` or `{fixed}` stands for that reader's name. */
+/** Whole sentences that are equally true. A slot such as `{leo}`, `{fire}` or `{fixed}` stands for that reader's name. */
 export type Passages = readonly string[];
 
 /** Every two of a list, the earlier one first: 'fire-fire', 'fire-earth' and so on, but never 'earth-fire'. */
