@@ -83,7 +83,7 @@ export const SPARK: DimensionPassages<ElementPair> = {
       'With little dazzle to distract you, there is more chance of noticing the person.',
       'Each could mistake the other’s manner for indifference, and one honest compliment clears that up.',
       'This looks like a slow kettle, which suits anyone tired of being instantly entertaining.',
-      'An unlikely pairing on paper, this is exactly how a circle of friends gets wider.',
+      'You may not be each other’s usual company, and that is how a circle gets wider.',
       'Rapport may come sideways, while you are both paying attention to something else entirely.',
       'You could easily underrate each other, and that keeps some pleasant surprises in stock.',
     ],

@@ -28,7 +28,7 @@ export const OPENNESS: DimensionPassages<ElementPair> = {
       '{fire} opens like a front door, and {water} more like a tide going out.',
       'You know {fire} is a friend when the frankness starts, and {water} when the secret stays kept.',
       '{water} waits to feel safe before sharing; {fire} shares in order to find out.',
-      'Honesty means saying it straight to {fire} and saying it carefully to {water}.',
+      '{fire} thinks a true friend says it straight; {water} thinks a true friend picks the moment.',
       '{fire} volunteers the triumphs first, while {water} is more curious about the bruises.',
     ],
     'earth-earth': [

@@ -8,7 +8,7 @@ export const LESSONS: Record<SunPair, Passages> = {
   'aries-cancer': ['{aries} is good at asking for things, {cancer} at noticing who has not asked.'],
   'aries-leo': ['Courage means going first to {aries}, and to {leo} it means being seen to care.'],
   'aries-virgo': ['{aries} learns by getting it wrong quickly, {virgo} by getting it right slowly.'],
-  'aries-libra': ['The word that comes easily to {aries} is “I”, and to {libra} it is “we”.'],
+  'aries-libra': ['{aries} is good at saying “I want”, and {libra} at asking “what about you?”'],
   'aries-scorpio': ['{aries} knows how to have a row and drop it; {scorpio} knows what it was really about.'],
   'aries-sagittarius': ['A challenge is something to beat for {aries} and something to dine out on for {sagittarius}.'],
   'aries-capricorn': ['{aries} understands the value of today, and {capricorn} the value of ten years from now.'],

@@ -134,7 +134,7 @@ export const FRICTIONS: Record<Topic, Passages> = {
   everyday_fit: [
     'Everyday fit is the fiddly bit, so settle the when and where in writing.',
     'The rub is everyday fit, where two perfectly sensible routines can tread on each other.',
-    'Keep an eye on everyday fit, because small habits may surprise you more than big opinions.',
+    'Everyday fit is bumpier, because small habits may surprise you more than big opinions.',
     'Everyday fit takes some arranging, starting with what each of you means by “soon”.',
     'You could trip on everyday fit, though rarely over anything bigger than a timetable.',
     'Budget a little patience for everyday fit, especially around clocks and bills.',
