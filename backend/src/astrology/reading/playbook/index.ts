@@ -1,6 +1,8 @@
+import { labelOf } from '../../../../../contract/catalog';
 import type { PlaybookSection } from '../../../../../contract/readings';
 import { DIMENSIONS } from '../../../../../contract/zodiac';
 import type { Scene } from '../scene';
+import { fillSlots } from './fill';
 import { ACTIVITIES } from './passages/activities';
 import { COMPANY, type Company } from './passages/company';
 import { ENDINGS } from './passages/endings';
@@ -10,6 +12,7 @@ import { MOON_NUDGES } from './passages/moon-nudges';
 import { OPENERS } from './passages/openers';
 import { PREPARATIONS } from './passages/preparations';
 import { REMEDIES } from './passages/remedies';
+import { ROLES, TWIN_ROLES } from './passages/roles';
 import { TALKING_MOMENTS } from './passages/talking-moments';
 import { TIMING } from './passages/timing';
 import { pickFor } from './pick';
@@ -20,13 +23,19 @@ function companyOf({ plan, first_meeting, voice }: Scene): Company {
   return `${footing}_${first_meeting ? 'first' : 'again'}`;
 }
 
+function rolesOf({ a, b, plan }: Scene): string[] {
+  if (a.signs.sun === b.signs.sun) return [fillSlots(TWIN_ROLES[plan.category], { sign: labelOf(a.signs.sun) })];
+  return [a, b].map(({ name, signs }) => fillSlots(ROLES[plan.category][signs.sun], { name }));
+}
+
 /** The advice that both readers get for this plan: six sections, 155 to 280 words in all. */
 export function writePlaybook(scene: Scene): PlaybookSection[] {
   const { plan, scores, sky, voice } = scene;
   const { category } = plan;
   const pick = pickFor(scene);
   const opener = pick(OPENERS[category], 'opener');
-  const lowest = DIMENSIONS.reduce((low, key) => (scores[key] < scores[low] ? key : low));
+  // The last of equals, which is the one that the summary names.
+  const lowest = DIMENSIONS.reduce((low, key) => (scores[key] <= scores[low] ? key : low));
 
   return [
     {
@@ -46,8 +55,10 @@ export function writePlaybook(scene: Scene): PlaybookSection[] {
     },
     {
       key: 'do',
-      title: 'Something to try',
-      text: `${pick(ACTIVITIES[category], 'activity')} ${pick(MOON_NUDGES[sky.moon_sign], 'moon')}`,
+      title: 'Things to do',
+      text: [pick(ACTIVITIES[category], 'activity'), pick(MOON_NUDGES[sky.moon_sign], 'moon'), ...rolesOf(scene)].join(
+        ' ',
+      ),
     },
     {
       key: 'watch',

@@ -1,5 +1,6 @@
-import type { Interest } from '../../../../../contract/catalog';
+import { labelOf, type Interest } from '../../../../../contract/catalog';
 import type { Reader, Scene } from '../scene';
+import { fillSlots } from './fill';
 import { INTEREST_QUESTIONS } from './passages/interest-questions';
 import { NO_INTERESTS, OWN_LEAD_INS, SHARED_LEAD_INS } from './passages/lead-ins';
 import { pickFor } from './pick';
@@ -23,6 +24,15 @@ function topicsOf(scene: Scene): Topic[] {
   return [pick(pools[0], 'interest'), pick(pools[1] ?? pools[0], 'interest', 1)];
 }
 
+/** Namesakes are told apart by their suns. */
+function nameOf({ name, signs }: Reader, { a, b }: Scene): string {
+  return a.name === b.name ? `${name} the ${labelOf(signs.sun)}` : name;
+}
+
+function inProse(interest: Interest): string {
+  return interest === 'pilates' ? 'Pilates' : interest;
+}
+
 /** Two sentences, each of which names an interest and gives a question about it. */
 export function interestTalk(scene: Scene): string[] {
   const pick = pickFor(scene);
@@ -32,10 +42,9 @@ export function interestTalk(scene: Scene): string[] {
   return topics.map(({ interest, owner }, index) => {
     // Two steps apart, because one step is what an evening plan takes.
     const step = index * 2;
-    // The name goes in last and through a function, so nothing in it is read as a slot or a pattern.
-    const leadIn = pick(owner ? OWN_LEAD_INS : SHARED_LEAD_INS, 'lead-in', step)
-      .replace('{interest}', interest)
-      .replace('{name}', () => owner?.name ?? '');
+    const leadIn = owner
+      ? fillSlots(pick(OWN_LEAD_INS, 'lead-in', step), { interest: inProse(interest), name: nameOf(owner, scene) })
+      : fillSlots(pick(SHARED_LEAD_INS, 'lead-in', step), { interest: inProse(interest) });
     return `${leadIn} “${pick(INTEREST_QUESTIONS[interest], 'question', step)}”`;
   });
 }

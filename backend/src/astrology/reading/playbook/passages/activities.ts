@@ -1,6 +1,6 @@
 import type { Category } from '../../../../../../contract/catalog';
 
-/** Opens "Something to try": a small game that needs no particular venue and can take in a group. */
+/** Opens "Things to do": a small game that needs no particular venue and can take in a group. */
 export const ACTIVITIES: Record<Category, readonly string[]> = {
   coffee: [
     'Review your drinks in the manner of wine critics. The first to say “notes of” with a straight face wins.',

@@ -19,7 +19,7 @@ export const ENDINGS: Record<Category, readonly string[]> = {
   drinks: [
     'Finish on a glass of water, and check that you each have a safe way home.',
     '“That’s me done” is a complete farewell, whatever is left in the glass.',
-    'Go at the time you intended, while the stories are still on their first telling.',
+    'Go when you meant to, while the stories are still on their first telling.',
     'Close your tabs and say goodbye outside, where you can hear it.',
     'Leave the bar on a laugh, and make your own ways home.',
   ],
@@ -32,7 +32,7 @@ export const ENDINGS: Record<Category, readonly string[]> = {
   ],
   sport: [
     'Cool down together, and give each other one honest compliment on the effort.',
-    'Stop while you both have something left, and stairs remain a possibility.',
+    'Stop while you both have something left, and can still face a flight of stairs.',
     'End with a brief post-session interview, in which everyone credits the team.',
     'Say your goodbyes over a stretch, before anybody gets cold.',
     'Whatever the numbers say, thank each other for getting you out of the house.',
@@ -67,8 +67,8 @@ export const ENDINGS: Record<Category, readonly string[]> = {
   ],
   wellness: [
     'Have some water, and keep the goodbye as unhurried as the session.',
-    'Leave your phones off until you’ve parted, to make the calm last.',
-    'A short, sleepy farewell is a sign that it worked.',
+    'Leave your notifications off until you’ve parted, to make the calm last.',
+    'If the farewell comes out short and sleepy, take it that the session worked.',
     'Sit for a moment before rejoining the world, and say what felt good.',
     'Each pick one bit of the session to try again at home.',
   ],
@@ -82,7 +82,7 @@ export const ENDINGS: Record<Category, readonly string[]> = {
   date: [
     'End the date with something true, even if it’s simply thanks for coming.',
     'Ask what sort of goodbye they’d like, which is more charming than guessing.',
-    'Nobody owes a decision at the end of a date, so part without asking for one.',
+    'Nobody owes a decision at the end of a date, and a warm goodbye promises nothing.',
     'Tell them your favourite moment of the date, then let the goodbye be short.',
     'Finish the date a little before you want to, and head home separately.',
   ],

@@ -3,21 +3,21 @@ export const SHARED_LEAD_INS: readonly string[] = [
   'You both listed {interest}, so compare answers:',
   'With {interest} in common, skip the basics:',
   'Both profiles mention {interest}, which invites this:',
-  'On {interest}, a shared subject, take turns:',
-  'Since you both like {interest}, try:',
+  'You share {interest}, so swap answers to this:',
+  'Since you both like {interest}, try this:',
   'You overlap on {interest}, so each answer this:',
-  'Your common ground includes {interest}:',
+  'Your common ground includes {interest}, so ask:',
 ];
 
 /** Stands before a quoted question on an interest that only the named reader listed. */
 export const OWN_LEAD_INS: readonly string[] = [
   'Only {name} listed {interest}, so ask:',
   'Get {name} started on {interest}:',
-  'On {interest}, {name} has the floor:',
-  'One for {name}, who likes {interest}:',
-  'Let {name} be the guide to {interest}:',
-  'Ask {name} about {interest}:',
-  'For {interest}, turn to {name}:',
+  'Give {name} the floor on {interest} by asking:',
+  'Here’s one for {name}, who likes {interest}:',
+  'For a way into {interest}, ask {name}:',
+  'Try {name} on the subject of {interest}:',
+  'Bring up {interest} and ask {name}:',
 ];
 
 /** For two profiles with no interests on them. */

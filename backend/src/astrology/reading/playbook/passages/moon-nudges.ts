@@ -1,21 +1,21 @@
 import type { Sign } from '../../../../../../contract/zodiac';
 
-/** Closes "Something to try", by the Moon's sign when the plan starts. Each names that sign and no other. */
+/** Follows the game in "Things to do", by the Moon's sign when the plan starts. Each names that sign and no other. */
 export const MOON_NUDGES: Record<Sign, readonly string[]> = {
   aries: [
-    'The Moon is in Aries for this one, which favours whoever volunteers to go first.',
+    'The Moon is in Aries that day, a good sign for starting before you feel ready.',
     'An Aries Moon has no patience for rehearsal, so go with your first idea.',
     'With the Moon in Aries that day, a little friendly rivalry is in keeping.',
     'Under an Aries Moon, enthusiasm counts for more than getting it right.',
   ],
   taurus: [
     'The Moon is in Taurus that day, so get comfortable first and take your time.',
-    'A Taurus Moon likes simple pleasures, so say when something is just nice.',
+    'A Taurus Moon sees no reason to rush anything that is going well.',
     'With the Moon in unhurried Taurus, anything you enjoy is worth doing twice.',
     'You meet under a Taurus Moon, which considers a snack part of any good idea.',
   ],
   gemini: [
-    'The Moon is in Gemini that day, so count any tangent as a success.',
+    'The Moon is in Gemini that day, and every tangent counts as a success.',
     'A Gemini Moon bores easily, which is your licence to change the rules halfway.',
     'With the Moon in talkative Gemini, the commentary may be the best part.',
     'Under a Gemini Moon, puns are permitted and only lightly punished.',
@@ -28,26 +28,26 @@ export const MOON_NUDGES: Record<Sign, readonly string[]> = {
   ],
   leo: [
     'The Moon is in Leo for this one, so a touch of theatre is expected.',
-    'A Leo Moon loves an audience, and you can take turns being one.',
+    'A Leo Moon loves an audience, and you each have one.',
     'With the Moon in Leo that day, be lavish with the applause.',
     'Under a Leo Moon, looking slightly ridiculous counts as style.',
   ],
   virgo: [
-    'The Moon is in Virgo that day, so award extra credit for precision.',
-    'A Virgo Moon notices everything, and makes the most specific compliment the best one.',
+    'The Moon is in Virgo that day, which means extra credit for precision.',
+    'A Virgo Moon notices everything, so the smallest observation may be the best.',
     'With the Moon in Virgo, you may be tempted to improve these instructions, and should.',
     'You meet under a Virgo Moon, when a small thing done properly is deeply satisfying.',
   ],
   libra: [
     'The Moon is in Libra that day, so see that the turns come out even.',
-    'A Libra Moon would happily call everything a draw.',
+    'A Libra Moon hates a loser, and would happily call everything a draw.',
     'With the Moon in Libra, toss a coin if you’re both too polite to start.',
     'Under a Libra Moon, there are additional marks for elegance.',
   ],
   scorpio: [
     'The Moon is in Scorpio that day, so ask for the reason behind one answer.',
     'A Scorpio Moon enjoys suspense, so hold your best contribution back until last.',
-    'With the Moon in Scorpio, even a small game can turn surprisingly revealing.',
+    'With the Moon in Scorpio, a passing remark may be the one worth following up.',
     'You meet under a Scorpio Moon, so whatever gets confessed stays between you.',
   ],
   sagittarius: [
@@ -69,9 +69,9 @@ export const MOON_NUDGES: Record<Sign, readonly string[]> = {
     'Under an Aquarius Moon, disagreeing in an interesting way is a form of friendliness.',
   ],
   pisces: [
-    'The Moon is in Pisces that day, so trust a hunch over a careful answer.',
-    'A Pisces Moon tends to lose track of the rules, and nobody need mind.',
-    'With the Moon in Pisces, leave room for a daydream to take over.',
+    'The Moon is in Pisces that day, when a hunch outranks a careful opinion.',
+    'A Pisces Moon is vague about details, so it’s fine to drift from the brief.',
+    'With the Moon in Pisces, a fanciful idea is as good as a sensible one.',
     'You meet under a Pisces Moon, which gives imagination the casting vote.',
   ],
 };

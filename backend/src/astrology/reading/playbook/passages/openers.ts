@@ -105,14 +105,14 @@ export const OPENERS: Record<Category, readonly Opener[]> = {
     opener('Are you a dancer, or more of a committed nodder?', 'Either is a respectable way to hear music.'),
     opener('Which song have you played to death lately?', 'It’s much easier to answer than a favourite of all time.'),
     opener('Which lyric did you get wrong for years?', 'The wrong version is often an improvement.'),
-    opener('Who would you go back in time to hear live?', 'Make them pick the year as well.'),
+    opener('Who would you go back in time to hear live?', 'A serious answer comes with a year attached.'),
     opener('What was always playing in your house growing up?', 'You get a family portrait along with the soundtrack.'),
   ],
   games: [
     opener('Which game is no longer allowed in your family?', 'There is usually an incident, and it deserves telling.'),
     opener('Are you a worse loser or a worse winner?', 'Treat the reply as a safety briefing.'),
     opener('Which house rule did you grow up thinking was official?', 'Be tactful, as they may still believe it.'),
-    opener('How good is your poker face?', 'Distrust any modest answer.'),
+    opener('How good is your poker face?', 'Distrust a modest answer, especially one given with a straight face.'),
     opener('Which game show would you stand a real chance on?', 'You are also scouting their strengths.'),
     opener(
       'What’s the pettiest thing you’ve ever done to win a game?',
@@ -122,7 +122,10 @@ export const OPENERS: Record<Category, readonly Opener[]> = {
   learning: [
     opener('Were you a front row or a back row sort of pupil?', 'Ask whether anything has changed since.'),
     opener('What made you want to learn about this?', 'The second reason they give is often the real one.'),
-    opener('What’s the most useless thing you know by heart?', 'Request a recital.'),
+    opener(
+      'What’s the most useless thing you know by heart?',
+      'Request a recital, and offer one of your own in return.',
+    ),
     opener('Which teacher do you still think about?', 'Almost everyone has one, and is glad to be asked.'),
     opener('Shall we agree that no question is too basic?', 'One of you is bound to be grateful later.'),
     opener('What did you learn embarrassingly late in life?', 'It puts you both in the mood for not knowing things.'),

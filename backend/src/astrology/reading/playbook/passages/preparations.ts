@@ -29,13 +29,13 @@ export const PREPARATIONS: Record<Category, readonly string[]> = {
   outdoors: [
     'Check the forecast, and agree how much rain counts as too much.',
     'Choose your shoes for the ground, however well the other pair suits you.',
-    'Save the meeting point offline, since signal is the first thing to go outdoors.',
+    'Save the meeting point offline, in case your signal stays indoors.',
     'Compare ideas of an easy outing, as the phrase covers both ponds and mountains.',
     'Pack water and a snack that breaks in half.',
     'Pick a well-used route or spot, and find out where the toilets are.',
   ],
   sport: [
-    'Tell each other your real level, meaning this year’s.',
+    'Tell each other your real level, meaning the one you have this year.',
     'Check who is bringing what kit, before you both bring none.',
     'Mention any grumbling knee or shoulder now, while the session can still be adjusted.',
     'Agree whether this is training or play, because they call for different faces.',
@@ -52,7 +52,7 @@ export const PREPARATIONS: Record<Category, readonly string[]> = {
   ],
   music: [
     'Pack earplugs in case it’s loud, with a spare pair to offer.',
-    'Listen to one track on the way, and leave the rest as a surprise.',
+    'Listen to a little of the music beforehand, and keep the rest as a surprise.',
     'Check when the music really starts, which may be news to the poster.',
     'Meet outside, since finding anyone is harder once the music is going.',
     'Swap one song beforehand, with no explanation or apology attached.',

@@ -6,7 +6,7 @@ export const REMEDIES: Record<Category, Record<Dimension, readonly string[]>> = 
   coffee: {
     attraction: [
       'Sit at the corner of the table, where coffee feels less like an interview.',
-      'Reserve judgement until the bottom of the cup.',
+      'Reserve judgement until the bottom of the cup, as people take longer to brew.',
     ],
     emotional_rhythm: [
       'If one of you goes quiet over the cup, allow a few sips before filling the gap.',
@@ -51,7 +51,7 @@ export const REMEDIES: Record<Category, Record<Dimension, readonly string[]>> = 
       'Ask about family recipes before you ask about families.',
     ],
     growth: [
-      'Each name the dish you always choose, then consider its neighbour.',
+      'Each name the dish you always choose, then consider giving it the day off.',
       'Ask about a food they grew up with that you’ve never tried.',
     ],
     everyday_fit: [
@@ -85,7 +85,7 @@ export const REMEDIES: Record<Category, Record<Dimension, readonly string[]>> = 
       'Over your drinks, each name something you’ve changed your mind about.',
     ],
     everyday_fit: [
-      'Keep separate tabs, and there’s no arithmetic to resent later.',
+      'Sort out who pays for which drink as you go, and there’s no arithmetic later.',
       'Say when you mean to leave the bar while you’re still sitting down.',
     ],
     initiative_pace: [
@@ -134,7 +134,7 @@ export const REMEDIES: Record<Category, Record<Dimension, readonly string[]>> = 
     ],
     communication: [
       'Agree a clear word for “ease off” before you’re too puffed to explain.',
-      'Hold the coaching until it’s requested.',
+      'Hold any coaching until it’s requested, however clearly you can see the problem.',
     ],
     intimacy: [
       'Keep remarks to the sport, and leave bodies out of it.',
@@ -185,7 +185,7 @@ export const REMEDIES: Record<Category, Record<Dimension, readonly string[]>> = 
   },
   music: {
     attraction: [
-      'Enjoying the same chorus is a fine start, and needs no sparkling talk.',
+      'Enjoying the same chorus is a fine start, and needs no clever talk.',
       'Let yourself visibly like the music, since playing it cool gives nobody much to join.',
     ],
     emotional_rhythm: [
@@ -212,7 +212,7 @@ export const REMEDIES: Record<Category, Record<Dimension, readonly string[]>> = 
   },
   games: {
     attraction: [
-      'Choose something quick and silly, as long silent turns give you little to go on.',
+      'Choose a quick, silly game, as long silent turns give you little to go on.',
       'A running joke about the score can do the warming up for you.',
     ],
     emotional_rhythm: [
@@ -232,7 +232,7 @@ export const REMEDIES: Record<Category, Record<Dimension, readonly string[]>> = 
       'Pick a game that neither of you is good at.',
     ],
     everyday_fit: [
-      'Agree on take-backs before anybody needs one.',
+      'Agree whether moves can be taken back before anybody needs to.',
       'Decide how strictly you’re playing while the score is still level.',
     ],
     initiative_pace: [
@@ -242,7 +242,7 @@ export const REMEDIES: Record<Category, Record<Dimension, readonly string[]>> = 
   },
   learning: {
     attraction: [
-      'Being baffled together is bonding, so admit it when you’re lost.',
+      'Few things bond people like being baffled together, so admit it when you’re lost.',
       'Watch what makes them curious, which shows more than small talk can.',
     ],
     emotional_rhythm: [
@@ -273,7 +273,7 @@ export const REMEDIES: Record<Category, Record<Dimension, readonly string[]>> = 
   wellness: {
     attraction: [
       'Feeling calm beside someone is a good result, even without much to say.',
-      'Nobody sparkles with their eyes shut, so wait for the chat afterwards.',
+      'Nobody dazzles with their eyes shut, so wait for the chat afterwards.',
     ],
     emotional_rhythm: [
       'One may come out buzzing and the other half asleep, so compare before making plans.',
@@ -323,7 +323,7 @@ export const REMEDIES: Record<Category, Record<Dimension, readonly string[]>> = 
     ],
     everyday_fit: [
       'Agree what finished looks like, and resist redoing each other’s work.',
-      'Where your methods differ, use the organiser’s.',
+      'Where your two ways of doing the job differ, use the organiser’s.',
     ],
     initiative_pace: [
       'Divide the job in two, and each be in charge of half.',
@@ -357,7 +357,7 @@ export const REMEDIES: Record<Category, Record<Dimension, readonly string[]>> = 
     ],
     initiative_pace: [
       'Offer any next step as a question, and let the slower answer stand.',
-      'Take turns making the date’s small choices.',
+      'Take turns making the date’s small choices, starting with where to sit.',
     ],
   },
   other: {

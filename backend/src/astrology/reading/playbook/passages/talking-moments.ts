@@ -4,7 +4,7 @@ import type { Category } from '../../../../../../contract/catalog';
 export const TALKING_MOMENTS: Record<Category, readonly string[]> = {
   coffee: [
     'One good subject lasts about a cup, so there’s no need to hurry.',
-    'Small talk can have the queue, with these kept for sitting down.',
+    'Get the weather discussed in the queue, and save better subjects for the table.',
     'Coffee is nearly all conversation, so it helps to have spares.',
     'The wait for a drink to cool is just long enough for a real question.',
     'When you both reach for your cups at once, change the subject.',
@@ -12,7 +12,7 @@ export const TALKING_MOMENTS: Record<Category, readonly string[]> = {
   food: [
     'Get the food chosen first, since nobody listens well while deciding.',
     'Time your questions for when the other mouth is empty.',
-    'Whoever has more left on the plate should do the listening.',
+    'Whoever has more left on the plate should be the one asking the questions.',
     'The gap before the food appears is made for a long answer.',
     'A meal has room for detours, so let one story lead to another.',
   ],
@@ -32,7 +32,7 @@ export const TALKING_MOMENTS: Record<Category, readonly string[]> = {
   ],
   sport: [
     'Talk in the warm-up and the breaks, when there’s breath to spare.',
-    'Ask before a hard effort, and collect the answer after it.',
+    'Put a question just before a hard effort, and collect the answer after it.',
     'A water break holds exactly one good question.',
     'Nobody is eloquent at full stretch, so keep these for the cool-down.',
     'When you need a rest and won’t admit it, ask something.',
@@ -73,7 +73,7 @@ export const TALKING_MOMENTS: Record<Category, readonly string[]> = {
     'Low voices and long pauses suit this sort of plan.',
   ],
   volunteering: [
-    'Repetitive jobs are the best ones for talking.',
+    'Repetitive jobs are the best for talking, as nobody has to hold eye contact.',
     'Once your hands know the task, your heads are free.',
     'Expect interruptions from the work, and enjoy a conversation in episodes.',
     'Hear the briefing out, then chat as you get on with it.',
