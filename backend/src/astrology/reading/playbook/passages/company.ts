@@ -39,7 +39,7 @@ export const COMPANY: Record<Company, readonly string[]> = {
     'Think of what you liked about them last time, and be ready to say it.',
   ],
   group_first: [
-    'You’re two new faces in a group, so say hello before the circles form.',
+    'You’re new to each other, so say hello before the group settles into circles.',
     'The rest of the group hasn’t seen this reading, which gives you two a small secret.',
     'In a group it’s easy to miss each other entirely, so mention what you’ll be wearing.',
     'You haven’t met yet, and a quick message on arrival makes you easier to find among the others.',

@@ -65,7 +65,7 @@ export const FOLLOW_UPS: Record<MoonPhase, Record<Voice, readonly string[]>> = {
   'waning gibbous': {
     friendly: [
       'A Moon just past full is traditionally for gratitude, and the specific kind is best.',
-      'With the Moon just past full, pass on one recommendation they might really use.',
+      'With the Moon just past full, tell them one thing they said that you mean to keep.',
       'A waning gibbous Moon likes a retelling, so message later with the bit that stuck.',
     ],
     romantic: [

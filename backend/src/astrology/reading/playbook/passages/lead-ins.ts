@@ -3,7 +3,7 @@ export const SHARED_LEAD_INS: readonly string[] = [
   'You both listed {interest}, so compare answers:',
   'With {interest} in common, skip the basics:',
   'Both profiles mention {interest}, which invites this:',
-  'You share {interest}, so swap answers to this:',
+  'You’re both into {interest}, so swap answers:',
   'Since you both like {interest}, try this:',
   'You overlap on {interest}, so each answer this:',
   'Your common ground includes {interest}, so ask:',

@@ -40,7 +40,7 @@ export const MOON_NUDGES: Record<Sign, readonly string[]> = {
   ],
   libra: [
     'The Moon is in Libra that day, so see that the turns come out even.',
-    'A Libra Moon hates a loser, and would happily call everything a draw.',
+    'A Libra Moon likes everyone included, so look out for whoever has spoken least.',
     'With the Moon in Libra, toss a coin if you’re both too polite to start.',
     'Under a Libra Moon, there are additional marks for elegance.',
   ],

@@ -89,7 +89,10 @@ export const OPENERS: Record<Category, readonly Opener[]> = {
       'After that, neither of you has to pretend to be impressed.',
     ),
     opener('Do you read up first, or go in knowing nothing?', 'Now you know who to ask and who to surprise.'),
-    opener('What’s the last thing you saw that followed you home?', 'Anything counts, from an opera to an advert.'),
+    opener(
+      'What’s the last thing you saw that stayed with you for days?',
+      'Anything counts, from an opera to an advert.',
+    ),
     opener('Which school trip do you still remember?', 'It’s fine if the answer is mostly about the coach.'),
     opener(
       'What have you pretended to understand in the name of culture?',
@@ -116,7 +119,7 @@ export const OPENERS: Record<Category, readonly Opener[]> = {
     opener('Which game show would you stand a real chance on?', 'You are also scouting their strengths.'),
     opener(
       'What’s the pettiest thing you’ve ever done to win a game?',
-      'Anyone who says nothing comes to mind needs watching.',
+      'Keep a close eye on anyone who claims a clean record.',
     ),
   ],
   learning: [

@@ -3,7 +3,7 @@ import type { Category } from '../../../../../../contract/catalog';
 /** The middle of "Before you go": true of any plan in the category, at any hour and in any company. */
 export const PREPARATIONS: Record<Category, readonly string[]> = {
   coffee: [
-    'Decide whether you’re meeting at the door or the counter, where many coffees go astray.',
+    'Decide whether you’re meeting at the door or the counter, or you may each wait at one.',
     'If caffeine turns your nerves into a drum solo, there is no shame in decaf.',
     'Know your order in advance, and the queue is free for saying hello.',
     'First one there gets to hunt for a table well away from the grinder.',

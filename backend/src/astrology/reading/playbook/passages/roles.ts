@@ -27,7 +27,7 @@ export const ROLES: Record<Category, Record<Sign, string>> = {
     libra: 'Disputes over the last potato go before {name}, who holds the Libra scales.',
     scorpio: 'If there’s a secret ingredient, put {name} on the case, since Scorpio can’t leave a mystery.',
     sagittarius: 'Ask which dish is worth a journey, and let the Sagittarius in {name} plan the route.',
-    capricorn: 'Leave the question of how much food is enough to {name} and sound Capricorn judgement.',
+    capricorn: 'Capricorn plans ahead, so {name} can advise on how much room to leave for pudding.',
     aquarius: 'As the Aquarius, {name} may propose one unlikely pairing of flavours without being laughed at.',
     pisces: 'Find out what the meal reminds {name} of, because Pisces can travel miles on one smell.',
   },

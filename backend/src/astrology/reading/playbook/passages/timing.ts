@@ -77,7 +77,7 @@ export const TIMING: Record<Daypart, Record<PlanLength, readonly string[]>> = {
       'Evening traffic could take a real bite out of a plan this short, unless you set off early.',
     ],
     medium: [
-      'Stay off the sofa beforehand, where many a promising evening has ended.',
+      'Beware of sitting down at home first, as the sofa has ended many a promising evening.',
       'Ten minutes alone between the day and the evening can make you much better company.',
       'An evening plan inherits whatever the day did to you, so take the calm route there.',
     ],
