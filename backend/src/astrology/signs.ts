@@ -25,3 +25,18 @@ export function aspectBetween(one: Sign, other: Sign): Aspect {
   const gap = Math.abs(SIGNS.indexOf(one) - SIGNS.indexOf(other));
   return ASPECTS[Math.min(gap, SIGNS.length - gap)];
 }
+
+/** Every two of a list, the earlier one first: 'fire-fire', 'fire-earth' and so on, but never 'earth-fire'. */
+export type PairOf<List> = List extends readonly [infer First extends string, ...infer Rest extends string[]]
+  ? `${First}-${First | Rest[number]}` | PairOf<Rest>
+  : never;
+
+/** The key of two signs, elements or modalities in a table that lists each pair once. */
+export function pairFrom<List extends readonly string[]>(
+  list: List,
+  one: List[number],
+  other: List[number],
+): PairOf<List> {
+  const pair = list.indexOf(one) <= list.indexOf(other) ? `${one}-${other}` : `${other}-${one}`;
+  return pair as PairOf<List>;
+}

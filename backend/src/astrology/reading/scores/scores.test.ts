@@ -56,8 +56,25 @@ describe('entered signs', () => {
       `\\b(${[...SIGNS, ...ELEMENTS, ...MODALITIES, ...ASPECTS, 'opposite', 'same sign'].join('|')})`,
       'i',
     );
-    const wordings = Object.values(CONTACT_REASONS).flatMap(Object.values).flatMap(Object.values);
-    expect(wordings.map((word) => word('Ada', 'Bo')).filter((text) => giveaway.test(text))).toEqual([]);
+    const sentences = Object.values(CONTACT_REASONS)
+      .flatMap(Object.values)
+      .flatMap(({ mutual, oneWay = {} }) => [
+        ...Object.values(mutual),
+        ...Object.values(oneWay).map((word) => word('Ada', 'Bo')),
+      ]);
+    expect(sentences.filter((text) => giveaway.test(text))).toEqual([]);
+  });
+
+  test('give one reason when both directions agree, and say whose is whose when they differ', () => {
+    const moonReasons = (moon) => {
+      const { dimensions } = scorePair(reader({ sun: 'leo', moon: 'virgo' }), reader({ sun: 'virgo', moon }));
+      return dimensions.find(({ key }) => key === 'everyday_fit').reasons.filter(({ text }) => text.includes('Moon'));
+    };
+    expect(moonReasons('aries')).toEqual([{ text: expect.stringContaining('each one’s Moon'), points: 29 }]);
+    expect(moonReasons('taurus')).toEqual([
+      { text: expect.stringContaining('Ada the Leo’s Moon'), points: 16 },
+      { text: expect.stringContaining('Ada the Virgo’s Moon'), points: -10 },
+    ]);
   });
 
   test('share a sentence only between aspects that all add points or all take them away', () => {

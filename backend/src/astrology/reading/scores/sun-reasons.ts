@@ -1,23 +1,10 @@
 import { labelOf } from '../../../../../contract/catalog';
 import type { Reason } from '../../../../../contract/readings';
 import type { Dimension, Sign } from '../../../../../contract/zodiac';
-import { aspectBetween, elementOf, ELEMENTS, MODALITIES, modalityOf } from '../../signs';
+import { aspectBetween, elementOf, ELEMENTS, MODALITIES, modalityOf, pairFrom } from '../../signs';
 import { SUN_ASPECT_REASONS } from './passages/sun-aspects';
 import { ELEMENT_REASONS, MODALITY_REASONS, POLARITY_REASONS } from './passages/temperaments';
-import {
-  ELEMENT_POINTS,
-  MODALITY_POINTS,
-  POLARITY_POINTS,
-  SUN_ASPECT_POINTS,
-  type ElementPair,
-  type ModalityPair,
-  type PolarityPair,
-} from './weights';
-
-/** The tables list each pair once, in the zodiac's order. */
-function pairKey<Kind extends string>(order: readonly Kind[], one: Kind, other: Kind): string {
-  return order.indexOf(one) <= order.indexOf(other) ? `${one}-${other}` : `${other}-${one}`;
-}
+import { ELEMENT_POINTS, MODALITY_POINTS, POLARITY_POINTS, SUN_ASPECT_POINTS, type PolarityPair } from './weights';
 
 function facesOutward(sign: Sign): boolean {
   return elementOf(sign) === 'fire' || elementOf(sign) === 'air';
@@ -40,10 +27,10 @@ function temperamentReason(key: Dimension, one: Sign, other: Sign): Reason {
     return { text: POLARITY_REASONS[pair], points: POLARITY_POINTS[pair] };
   }
   if (key === 'growth' || key === 'initiative_pace') {
-    const pair = pairKey(MODALITIES, modalityOf(one), modalityOf(other)) as ModalityPair;
+    const pair = pairFrom(MODALITIES, modalityOf(one), modalityOf(other));
     return { text: MODALITY_REASONS[key][pair], points: MODALITY_POINTS[pair][key] };
   }
-  const pair = pairKey(ELEMENTS, elementOf(one), elementOf(other)) as ElementPair;
+  const pair = pairFrom(ELEMENTS, elementOf(one), elementOf(other));
   return { text: ELEMENT_REASONS[key][pair], points: ELEMENT_POINTS[pair][key] };
 }
 

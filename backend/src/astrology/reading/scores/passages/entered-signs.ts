@@ -14,88 +14,158 @@ export const TONE_OF: Record<Aspect, Tone> = {
   quincunx: 'distant',
 };
 
-/** Each takes the names of the people whose bodies these are, in the contact's order. */
-export type ContactWording = Record<Tone, (one: string, other: string) => string>;
+export interface ContactWording {
+  /** For a body with its own kind, or a contact that has the same tone in both directions. */
+  mutual: Record<Tone, string>;
+  /** For a contact between different bodies. Each takes their owners' names, in the contact's order. */
+  oneWay?: Record<Tone, (one: string, other: string) => string>;
+}
 
 export const CONTACT_REASONS: { [Key in EnteredDimension]: Record<keyof (typeof CONTACTS)[Key], ContactWording> } = {
   attraction: {
     venusMars: {
-      easy: (venus, mars) =>
-        `${venus}’s Venus gets on with ${mars}’s Mars: one enjoys the way the other goes at things.`,
-      charged: (venus, mars) =>
-        `${venus}’s Venus strikes sparks off ${mars}’s Mars, which keeps you both paying attention.`,
-      distant: (venus, mars) =>
-        `${venus}’s Venus and ${mars}’s Mars are on different channels, so charm may need a second try.`,
+      mutual: {
+        easy: 'Each one’s Venus gets on with the other’s Mars, so you enjoy the way you both go at things.',
+        charged: 'Venus and Mars strike sparks in both directions, which keeps you paying attention.',
+        distant: 'Venus and Mars are on different channels both ways, so charm may need a second try.',
+      },
+      oneWay: {
+        easy: (venus, mars) =>
+          `${venus}’s Venus gets on with ${mars}’s Mars: one enjoys the way the other goes at things.`,
+        charged: (venus, mars) =>
+          `${venus}’s Venus strikes sparks off ${mars}’s Mars, which keeps you both paying attention.`,
+        distant: (venus, mars) =>
+          `${venus}’s Venus and ${mars}’s Mars are on different channels, so charm may need a second try.`,
+      },
     },
     risingRising: {
-      easy: () => 'Your rising signs get along, so first impressions tend to land as they were meant.',
-      charged: () => 'Your rising signs make a striking contrast, the kind you notice across a room.',
-      distant: () => 'Your rising signs say hello in different ways, so the second impression is the one to trust.',
+      mutual: {
+        easy: 'Your rising signs get along, so first impressions tend to land as they were meant.',
+        charged: 'Your rising signs make a striking contrast, the kind you notice across a room.',
+        distant: 'Your rising signs say hello in different ways, so the second impression is the one to trust.',
+      },
     },
     risingSun: {
-      easy: (rising, sun) => `${rising}’s rising sign has a manner that ${sun}’s Sun takes to easily.`,
-      charged: (rising, sun) => `${rising}’s rising sign makes an entrance that ${sun}’s Sun can’t help noticing.`,
-      distant: (rising, sun) => `${rising}’s rising sign is a little hard for ${sun}’s Sun to read at first.`,
+      mutual: {
+        easy: 'Each one’s rising sign has a manner that the other’s Sun takes to easily.',
+        charged: 'Each one’s rising sign makes an entrance that the other’s Sun can’t help noticing.',
+        distant: 'Each one’s rising sign is a little hard for the other’s Sun to read at first.',
+      },
+      oneWay: {
+        easy: (rising, sun) => `${rising}’s rising sign has a manner that ${sun}’s Sun takes to easily.`,
+        charged: (rising, sun) => `${rising}’s rising sign makes an entrance that ${sun}’s Sun can’t help noticing.`,
+        distant: (rising, sun) => `${rising}’s rising sign is a little hard for ${sun}’s Sun to read at first.`,
+      },
     },
   },
   emotional_rhythm: {
     moonMoon: {
-      easy: () => 'Your Moons keep similar time, so what settles one of you tends to settle the other.',
-      charged: () => 'Your Moons are out of step: one may want company just when the other wants quiet.',
-      distant: () => 'Your Moons take comfort in different things, so asking works better than guessing.',
+      mutual: {
+        easy: 'Your Moons keep similar time, so what settles one of you tends to settle the other.',
+        charged: 'Your Moons are out of step: one may want company just when the other wants quiet.',
+        distant: 'Your Moons take comfort in different things, so asking works better than guessing.',
+      },
     },
     moonSun: {
-      easy: (moon, sun) => `${moon}’s Moon can relax around ${sun}’s Sun.`,
-      charged: (moon, sun) => `${moon}’s Moon is stirred up by ${sun}’s Sun, and may need a moment to settle.`,
-      distant: (moon, sun) => `${moon}’s Moon sends signals that ${sun}’s Sun can easily miss.`,
+      mutual: {
+        easy: 'Each one’s Moon can relax around the other’s Sun.',
+        charged: 'Each one’s Sun stirs up the other’s Moon, so you may both need a moment to settle.',
+        distant: 'Each one’s Moon sends signals that the other’s Sun can easily miss.',
+      },
+      oneWay: {
+        easy: (moon, sun) => `${moon}’s Moon can relax around ${sun}’s Sun.`,
+        charged: (moon, sun) => `${moon}’s Moon is stirred up by ${sun}’s Sun, and may need a moment to settle.`,
+        distant: (moon, sun) => `${moon}’s Moon sends signals that ${sun}’s Sun can easily miss.`,
+      },
     },
   },
   communication: {
     mercuryMercury: {
-      easy: () => 'Your Mercury signs think along the same lines, so jokes seldom need explaining.',
-      charged: () => 'Your Mercury signs like to spar, and a lively disagreement beats a polite silence.',
-      distant: () => 'Your Mercury signs take different routes to a point, so it helps to say the middle step aloud.',
+      mutual: {
+        easy: 'Your Mercury signs think along the same lines, so jokes seldom need explaining.',
+        charged: 'Your Mercury signs like to spar, and a lively disagreement beats a polite silence.',
+        distant: 'Your Mercury signs take different routes to a point, so it helps to say the middle step aloud.',
+      },
     },
     mercurySun: {
-      easy: (mercury, sun) => `${mercury}’s Mercury puts things in a way that makes sense to ${sun}’s Sun.`,
-      charged: (mercury, sun) => `${mercury}’s Mercury asks the questions that get ${sun}’s Sun talking.`,
-      distant: (mercury, sun) => `${mercury}’s Mercury may need an example or two to reach ${sun}’s Sun.`,
+      mutual: {
+        easy: 'Each one’s Mercury puts things in a way that makes sense to the other’s Sun.',
+        charged: 'Each one’s Mercury asks the questions that get the other’s Sun talking.',
+        distant: 'Each one’s Mercury may need an example or two to reach the other’s Sun.',
+      },
+      oneWay: {
+        easy: (mercury, sun) => `${mercury}’s Mercury puts things in a way that makes sense to ${sun}’s Sun.`,
+        charged: (mercury, sun) => `${mercury}’s Mercury asks the questions that get ${sun}’s Sun talking.`,
+        distant: (mercury, sun) => `${mercury}’s Mercury may need an example or two to reach ${sun}’s Sun.`,
+      },
     },
   },
   intimacy: {
     venusVenus: {
-      easy: () => 'Your Venus signs show care in ways that the other recognises straight away.',
-      charged: () => 'Your Venus signs value contrasting things, and comparing them takes you somewhere real.',
-      distant: () => 'Your Venus signs show care differently, so a kind gesture can go unnoticed.',
+      mutual: {
+        easy: 'Your Venus signs show care in ways that the other recognises straight away.',
+        charged: 'Your Venus signs value contrasting things, and comparing them takes you somewhere real.',
+        distant: 'Your Venus signs show care differently, so a kind gesture can go unnoticed.',
+      },
     },
     venusMoon: {
-      easy: (venus, moon) => `${venus}’s Venus offers the sort of warmth that puts ${moon}’s Moon at ease.`,
-      charged: (venus, moon) => `${venus}’s Venus coaxes ${moon}’s Moon a little way out of its shell.`,
-      distant: (venus, moon) => `${venus}’s Venus has to learn by asking what ${moon}’s Moon finds reassuring.`,
+      mutual: {
+        easy: 'Each one’s Venus offers the sort of warmth that puts the other’s Moon at ease.',
+        charged: 'Each one’s Venus coaxes the other’s Moon a little way out of its shell.',
+        distant: 'Venus and Moon miss each other both ways, so you learn what reassures by asking.',
+      },
+      oneWay: {
+        easy: (venus, moon) => `${venus}’s Venus offers the sort of warmth that puts ${moon}’s Moon at ease.`,
+        charged: (venus, moon) => `${venus}’s Venus coaxes ${moon}’s Moon a little way out of its shell.`,
+        distant: (venus, moon) => `${venus}’s Venus has to learn by asking what ${moon}’s Moon finds reassuring.`,
+      },
     },
     venusSun: {
-      easy: (venus, sun) => `${venus}’s Venus appreciates ${sun}’s Sun just as it comes.`,
-      charged: (venus, sun) => `${venus}’s Venus is curious about what lies behind ${sun}’s Sun.`,
-      distant: (venus, sun) => `${venus}’s Venus takes a while to get the measure of ${sun}’s Sun.`,
+      mutual: {
+        easy: 'Each one’s Venus appreciates the other’s Sun just as it comes.',
+        charged: 'Each one’s Venus is curious about what lies behind the other’s Sun.',
+        distant: 'Each one’s Venus takes a while to get the measure of the other’s Sun.',
+      },
+      oneWay: {
+        easy: (venus, sun) => `${venus}’s Venus appreciates ${sun}’s Sun just as it comes.`,
+        charged: (venus, sun) => `${venus}’s Venus is curious about what lies behind ${sun}’s Sun.`,
+        distant: (venus, sun) => `${venus}’s Venus takes a while to get the measure of ${sun}’s Sun.`,
+      },
     },
   },
   everyday_fit: {
     moonSun: {
-      easy: (moon, sun) => `The habits of ${moon}’s Moon slot neatly into the way ${sun}’s Sun runs a day.`,
-      charged: (moon, sun) => `${moon}’s Moon likes a day arranged one way, and ${sun}’s Sun would rearrange it.`,
-      distant: (moon, sun) => `${moon}’s Moon has small routines that wouldn’t occur to ${sun}’s Sun.`,
+      mutual: {
+        easy: 'The habits of each one’s Moon slot neatly into the way the other’s Sun runs a day.',
+        charged: 'Each one’s Moon likes a day arranged in a way that the other’s Sun would rearrange.',
+        distant: 'Each one’s Moon has small routines that wouldn’t occur to the other’s Sun.',
+      },
+      oneWay: {
+        easy: (moon, sun) => `The habits of ${moon}’s Moon slot neatly into the way ${sun}’s Sun runs a day.`,
+        charged: (moon, sun) => `${moon}’s Moon likes a day arranged one way, and ${sun}’s Sun would rearrange it.`,
+        distant: (moon, sun) => `${moon}’s Moon has small routines that wouldn’t occur to ${sun}’s Sun.`,
+      },
     },
   },
   initiative_pace: {
     marsMars: {
-      easy: () => 'Your Mars signs run in matching gears, so nobody is dragged along or held back.',
-      charged: () => 'Your Mars signs each have a firm idea of how to go about it, so take turns leading.',
-      distant: () => 'Your Mars signs are spurred on by different things, so momentum needs a little planning.',
+      mutual: {
+        easy: 'Your Mars signs run in matching gears, so nobody is dragged along or held back.',
+        charged: 'Your Mars signs each have a firm idea of how to go about it, so take turns leading.',
+        distant: 'Your Mars signs are spurred on by different things, so momentum needs a little planning.',
+      },
     },
     marsSun: {
-      easy: (mars, sun) => `${mars}’s Mars pushes in a direction that ${sun}’s Sun already wanted to go.`,
-      charged: (mars, sun) => `${mars}’s Mars can hurry ${sun}’s Sun at just the wrong moment.`,
-      distant: (mars, sun) => `${mars}’s Mars may set off before ${sun}’s Sun has heard the starting whistle.`,
+      mutual: {
+        easy: 'Each one’s Mars pushes in a direction that the other’s Sun already wanted to go.',
+        charged: 'Each one’s Mars can hurry the other’s Sun at just the wrong moment.',
+        distant: 'Each one’s Mars may set off before the other’s Sun has heard the starting whistle.',
+      },
+      oneWay: {
+        easy: (mars, sun) => `${mars}’s Mars pushes in a direction that ${sun}’s Sun already wanted to go.`,
+        charged: (mars, sun) => `${mars}’s Mars can hurry ${sun}’s Sun at just the wrong moment.`,
+        distant: (mars, sun) => `${mars}’s Mars may set off before ${sun}’s Sun has heard the starting whistle.`,
+      },
     },
   },
 };

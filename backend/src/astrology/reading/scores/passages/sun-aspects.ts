@@ -32,7 +32,7 @@ export const SUN_ASPECT_REASONS: Record<Dimension, Record<Aspect, (suns: string)
     opposition: (suns) => `${suns} see one subject from opposite ends, so there is always a reply.`,
   },
   intimacy: {
-    conjunction: (sun) => `One ${sun} knows where another keeps the soft spots, and can tread kindly.`,
+    conjunction: (sun) => `Two ${sun} suns have their soft spots in the same places, and know to tread kindly.`,
     semisextile: (suns) => `${suns} are neighbours, and may chat over the fence for a while before opening the gate.`,
     sextile: (suns) => `${suns} are in sextile, where trust grows in small, pleasant steps.`,
     square: (suns) => `${suns} are square, and get to know each other by being honest about a difference.`,
