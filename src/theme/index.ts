@@ -1,4 +1,4 @@
-import { StyleSheet, type TextStyle } from 'react-native';
+import { Platform, StyleSheet, type TextStyle } from 'react-native';
 
 const ACCENT = '#17728C';
 
@@ -37,12 +37,22 @@ export const radius = { field: 12, card: 14, bubble: 18, sheet: 22, round: 999 }
 
 export const size = { target: 44, control: 52, column: 540, hairline: StyleSheet.hairlineWidth } as const;
 
-/** Each weight is a font of its own, so styles set `fontFamily` and never `fontWeight`. */
-export const fonts = {
+export const FONT_NAMES = {
   regular: 'Inter-Regular',
   medium: 'Inter-SemiBold',
   bold: 'Inter-Bold',
   heavy: 'Inter-ExtraBold',
+};
+
+// A browser shows the system's font while Inter downloads, and for scripts that Inter lacks.
+const family = (name: string): string => (Platform.OS === 'web' ? `${name}, system-ui, sans-serif` : name);
+
+/** Each weight is a font of its own, so styles set `fontFamily` and never `fontWeight`. */
+export const fonts = {
+  regular: family(FONT_NAMES.regular),
+  medium: family(FONT_NAMES.medium),
+  bold: family(FONT_NAMES.bold),
+  heavy: family(FONT_NAMES.heavy),
 };
 
 export const typography = {

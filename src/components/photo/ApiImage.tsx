@@ -1,25 +1,19 @@
-import { Image, type ImageStyle } from 'expo-image';
+import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import type { StyleProp } from 'react-native';
 
+import { API_ORIGIN } from '@/api/origin';
+import { onSessionEnd, useSession } from '@/auth/session';
 import { colors } from '@/theme';
 
-import { usePhotoSource } from './usePhotoSource';
+import { sizedPath, type ApiImageProps } from './ApiImage.shared';
 
-interface Props {
-  /** A photo's `url`, as the API gives it. */
-  path: string;
-  thumb?: boolean;
-  /** Leave out for a picture that only decorates. */
-  label?: string;
-  style?: StyleProp<ImageStyle>;
-}
+onSessionEnd(() => void Promise.allSettled([Image.clearMemoryCache(), Image.clearDiskCache()]));
 
-export function ApiImage({ path, thumb, label = '', style }: Props): ReactElement {
-  const source = usePhotoSource(thumb ? `${path}?size=thumb` : path);
+export function ApiImage({ path, thumb, label = '', style }: ApiImageProps): ReactElement {
+  const token = useSession((session) => session.token);
   return (
     <Image
-      source={source}
+      source={token && { uri: API_ORIGIN + sizedPath(path, thumb), headers: { Authorization: `Bearer ${token}` } }}
       alt={label}
       accessible={label !== ''}
       recyclingKey={path}

@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { DefaultTheme, SplashScreen, Stack, ThemeProvider } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 
 import { queryClient } from '@/api/queryClient';
 import { resumeSession, useSession } from '@/auth/session';
@@ -24,7 +25,7 @@ export function AppRoot(): ReactElement | null {
   const [fontsLoaded, fontError] = useFonts(fontFiles);
   const restored = useSession((session) => session.restored);
   const signedIn = useSession((session) => session.token !== null);
-  const ready = restored && (fontsLoaded || !!fontError);
+  const ready = restored && (fontsLoaded || !!fontError || Platform.OS === 'web');
   useConnectionWatch();
   useSocketConnection();
 
