@@ -1,7 +1,9 @@
+import { labelOf } from '../../../../../contract/catalog';
 import type { Section } from '../../../../../contract/readings';
 import { DIMENSIONS, type Dimension, type Voice } from '../../../../../contract/zodiac';
 import { choose } from '../../choose';
 import { aspectBetween, elementOf } from '../../signs';
+import { fillSlots } from '../playbook/fill';
 import type { Scene, Seat } from '../scene';
 import { writeMoodSection } from './mood';
 import { INTENT_NEEDS } from './passages/intent';
@@ -17,8 +19,8 @@ import { speakerFor } from './speakers';
 export { writeMoodSection };
 
 const SCORE_TOPICS = {
-  bring: { passages: STRONGEST_SCORE, extreme: Math.max },
-  trip: { passages: WEAKEST_SCORE, extreme: Math.min },
+  bring: { passages: STRONGEST_SCORE, rank: 0 },
+  trip: { passages: WEAKEST_SCORE, rank: DIMENSIONS.length - 1 },
 };
 
 const FRIENDLY_NAMES: Partial<Record<Dimension, string>> = { attraction: 'spark', intimacy: 'openness' };
@@ -33,15 +35,14 @@ function acquaintanceOf(scene: Scene): Acquaintance {
 
 /** One of the reader's signs, then the pair's highest or lowest score as that sign's element would meet it. */
 function signAndScore(scene: Scene, seat: Seat, topic: keyof typeof SCORE_TOPICS): string {
-  const { passages, extreme } = SCORE_TOPICS[topic];
+  const { passages, rank } = SCORE_TOPICS[topic];
   const speaker = speakerFor(topic, scene[seat].signs, scene.id);
-  const score = extreme(...Object.values(scene.scores));
-  const tied = DIMENSIONS.filter((key) => scene.scores[key] === score);
-  const dimension = choose(tied, `${scene.id}:side:tie`, topic === 'bring' ? 0 : 1);
+  // Ties fall as they do in the summary, so that both name the same score.
+  const dimension = DIMENSIONS.toSorted((one, other) => scene.scores[other] - scene.scores[one])[rank];
   const onScore = [...passages[dimension].anyone, ...passages[dimension][elementOf(speaker.sign)]];
   return [
     pickSentence(speaker.sentences, scene, seat, topic),
-    pickSentence(onScore, scene, seat, `${topic}:score`).replace('{dimension}', nameOf(dimension, scene.voice)),
+    fillSlots(pickSentence(onScore, scene, seat, `${topic}:score`), { dimension: nameOf(dimension, scene.voice) }),
   ].join(' ');
 }
 
@@ -58,9 +59,12 @@ function need(scene: Scene, seat: Seat): string {
 }
 
 function question(scene: Scene, seat: Seat): string {
+  const mine = scene[seat].signs.sun;
+  const theirs = scene[seat === 'a' ? 'b' : 'a'].signs.sun;
+  const lead = pickSentence(QUESTION_LEADS[aspectBetween(mine, theirs)], scene, seat, 'lead');
   return [
-    pickSentence(QUESTION_LEADS[aspectBetween(scene.a.signs.sun, scene.b.signs.sun)], scene, seat, 'lead'),
-    pickSentence(SUN_QUESTIONS[scene[seat].signs.sun], scene, seat, 'question'),
+    fillSlots(lead, { mine: labelOf(mine), theirs: labelOf(theirs) }),
+    pickSentence(SUN_QUESTIONS[mine], scene, seat, 'question'),
     pickSentence(QUESTION_CLOSINGS[acquaintanceOf(scene)], scene, seat, 'closing'),
   ].join(' ');
 }

@@ -2,6 +2,7 @@ import { labelOf } from '../../../../../contract/catalog';
 import type { Section } from '../../../../../contract/readings';
 import type { Mood } from '../../../../../contract/zodiac';
 import { elementOf } from '../../signs';
+import { fillSlots } from '../playbook/fill';
 import type { Scene, Seat } from '../scene';
 import { MOOD_ADVICE, MOOD_MOON_ADVICE } from './passages/mood-advice';
 import { MOOD_PORTRAITS } from './passages/mood-sun';
@@ -12,7 +13,7 @@ export function writeMoodSection(scene: Scene, seat: Seat, mood: Mood): Section 
   const { sun, moon } = scene[seat].signs;
   const portrait = pickSentence(MOOD_PORTRAITS[mood][sun], scene, seat, 'mood');
   const advice = moon
-    ? pickSentence(MOOD_MOON_ADVICE[mood][elementOf(moon)], scene, seat, 'advice').replace('{moon}', labelOf(moon))
+    ? fillSlots(pickSentence(MOOD_MOON_ADVICE[mood][elementOf(moon)], scene, seat, 'advice'), { moon: labelOf(moon) })
     : pickSentence(MOOD_ADVICE[mood][elementOf(sun)], scene, seat, 'advice');
   return { title: `Since you are feeling ${mood}`, text: `${portrait} ${advice}` };
 }

@@ -29,7 +29,7 @@ const scenes = fc.record({
 
 const always = (...property) => fc.assert(fc.property(...property), { seed: 7, numRuns: 2000 });
 const textOf = (sections) => sections.map((section) => section.text).join(' ');
-const sentencesOf = (sections) => textOf(sections).split(/(?<=[.?]) (?=[A-Z])/);
+const sentencesOf = (sections) => textOf(sections).split(/(?<=[.?]) (?=[A-Z“])/);
 const wordsIn = (sections) => textOf(sections).split(' ').length;
 const leavesOf = (value) => (typeof value === 'string' ? [value] : Object.values(value).flatMap(leavesOf));
 
@@ -69,12 +69,12 @@ describe('Your Side', () => {
     });
   });
 
-  it("names only the reader's own signs, and always one that they entered", () => {
+  it("names only the two suns and the reader's own signs, always with one that they entered", () => {
     always(scenes, (scene) => {
       const text = textOf(writeSide(scene, 'a'));
       const named = SIGNS.filter((sign) => text.includes(labelOf(sign)));
-      expect(named).not.toEqual([]);
-      expect(Object.values(scene.a.signs)).toEqual(expect.arrayContaining(named));
+      expect(named).toContain(scene.a.signs.sun);
+      expect([...Object.values(scene.a.signs), scene.b.signs.sun]).toEqual(expect.arrayContaining(named));
       expect(/\b(Moon|rising|Mercury|Venus|Mars)\b/.test(text)).toBe(Object.keys(scene.a.signs).length > 1);
     });
   });

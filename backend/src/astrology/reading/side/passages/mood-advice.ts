@@ -24,7 +24,7 @@ export const MOOD_ADVICE: Record<Mood, SentencesByElement> = {
   nervous: {
     fire: [
       'Give the energy somewhere to go, such as a flight of stairs, and remember that you can leave whenever you like.',
-      'Saying "I\'m a bit nervous" is the sort of bold move you are good at, and changing your mind is allowed too.',
+      'Saying “I’m a bit nervous” is the sort of bold move you are good at, and changing your mind is allowed too.',
     ],
     earth: [
       'Settle how you are getting home, feel your feet on the floor, and stay only as long as suits you.',
@@ -42,7 +42,7 @@ export const MOOD_ADVICE: Record<Mood, SentencesByElement> = {
   curious: {
     fire: [
       'Follow whichever answer makes you sit up, and stay with it for one more question than usual.',
-      'Ask the bold thing by all means, and make it easy to answer with "pass".',
+      'Ask the bold thing by all means, and make it easy to answer with “pass”.',
     ],
     earth: [
       'Ask to be shown how something is done, since you learn people best by watching them at it.',

@@ -113,11 +113,11 @@ export const MOOD_PORTRAITS: Record<Mood, SentencesBySign> = {
       'It takes something to make a Taurus curious, so this has already cleared a respectable bar.',
     ],
     gemini: [
-      "Curiosity is Gemini's resting state, so if you have noticed it, it must be considerable.",
+      'Curiosity is Gemini’s resting state, so if you have noticed it, it must be considerable.',
       'A curious Gemini has read the profile twice and has supplementary questions about both readings.',
     ],
     cancer: [
-      "A curious Cancer wants to know who someone's people are and what Sundays were like.",
+      'A curious Cancer wants to know who someone’s people are and what Sundays were like.',
       'Cancer curiosity comes in sideways, and learns more from a keyring than from a biography.',
     ],
     leo: [
@@ -126,7 +126,7 @@ export const MOOD_PORTRAITS: Record<Mood, SentencesBySign> = {
     ],
     virgo: [
       'A curious Virgo wants the particulars, down to which brand and what happened on the Wednesday.',
-      "Virgo curiosity has already spotted one detail that doesn't fit, and is delighted about it.",
+      'Virgo curiosity has already spotted one detail that doesn’t fit, and is delighted about it.',
     ],
     libra: [
       'A curious Libra wants to know how the same world looks from the other chair.',
@@ -172,7 +172,7 @@ export const MOOD_PORTRAITS: Record<Mood, SentencesBySign> = {
     ],
     leo: [
       'A tired Leo still puts on the full show and pays for it the next day.',
-      "Leo hates to turn up at less than full wattage, though your half is most people's plenty.",
+      'Leo hates to turn up at less than full wattage, though your half is most people’s plenty.',
     ],
     virgo: [
       'A tired Virgo sees every crooked picture in the world and feels responsible for each.',
@@ -199,7 +199,7 @@ export const MOOD_PORTRAITS: Record<Mood, SentencesBySign> = {
       'Aquarius often learns of being tired quite late, like news from a distant province.',
     ],
     pisces: [
-      "A tired Pisces loses the edges, and everybody else's mood comes in without knocking.",
+      'A tired Pisces loses the edges, and everybody else’s mood comes in without knocking.',
       'When Pisces is tired, part of you leaves early and the rest stays behind smiling.',
     ],
   },

@@ -34,14 +34,14 @@ export const RISING_BRINGS: SentencesBySign = {
   ],
   virgo: [
     'With Virgo rising, you come across as someone who has read the instructions, which is deeply reassuring to meet.',
-    'Your Virgo rising sends the "here, by the door, green coat" message that makes arriving easy for everyone.',
+    'Your Virgo rising sends the “here, by the door, green coat” message that makes arriving easy for everyone.',
     'Virgo rising makes a modest entrance and pays close attention, so people feel noticed without feeling dazzled.',
     'You have Virgo rising, and you catch a name the first time and take the trouble to say it properly.',
   ],
   libra: [
     'Libra rising knows by instinct whether this is a handshake or a wave, and saves everyone the little dance.',
     'With Libra rising, your first smile assumes the best of people, and they tend to live up to it.',
-    "Your Libra rising matches another person's volume within a sentence, so you feel familiar unusually fast.",
+    'Your Libra rising matches another person’s volume within a sentence, so you feel familiar unusually fast.',
     'You have Libra rising, which makes the first five minutes look easy, whatever they cost you.',
   ],
   scorpio: [

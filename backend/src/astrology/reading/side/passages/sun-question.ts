@@ -24,7 +24,7 @@ export const SUN_QUESTIONS: SentencesBySign = {
   ],
   gemini: [
     'Which subject could you stay on for a whole hour?',
-    "What would you say next if it didn't have to be interesting?",
+    'What would you say next if it didn’t have to be interesting?',
     'Which of your stories has drifted furthest from what it felt like?',
     'What do you wish somebody would be curious about in you?',
     'Who can you be silent with, and how did that come about?',
@@ -75,8 +75,8 @@ export const SUN_QUESTIONS: SentencesBySign = {
   scorpio: [
     'What would you like to be asked, if you could trust the asker?',
     'When has the simple explanation of somebody turned out to be right?',
-    "Which of your secrets is really just a fact you haven't mentioned?",
-    'What does a person actually have to do to pass?',
+    'Which of your secrets is really just a fact you haven’t mentioned?',
+    'What does a person actually have to do to earn your trust?',
     'When did something light and passing do you real good?',
     'Who read you correctly before you were ready, and how was that?',
     'What could you enjoy about someone without getting to the bottom of it?',
@@ -86,7 +86,7 @@ export const SUN_QUESTIONS: SentencesBySign = {
     'What would you notice here if you had travelled a thousand miles for it?',
     'When has staying put turned out to be the adventure?',
     'Which of your big beliefs came from one small conversation?',
-    "What is true for you lately that you haven't made funny yet?",
+    'What is true for you lately that you haven’t made funny yet?',
     'Which promise has made you feel freer for keeping it?',
     'Who do you want to tell first when you get back from somewhere?',
     'What could you learn from a person who has never wanted to leave?',
