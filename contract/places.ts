@@ -4,7 +4,7 @@ import { geohashField, typedText } from './fields';
 
 export const placeSearchQuery = z.object({
   q: typedText({ label: 'The search', max: 100, mayBeEmpty: true }),
-  /** Ranks nearby places higher. Defaults to the member's own cell. */
+  /** Ranks places near this cell higher. */
   near: geohashField.optional(),
 });
 

@@ -14,9 +14,9 @@ export interface ComposedReading extends SharedReading {
   sides: Record<Seat, Section[]>;
 }
 
-/** The whole reading. The same input always gives the same words. */
-export function composeReading(input: ReadingInput): ComposedReading {
-  const { scores, overall, dimensions } = scorePair(input.a, input.b);
+/** The whole reading. The same input always gives the same words. A finished reading passes in the scores it keeps. */
+export function composeReading(input: ReadingInput, scored = scorePair(input.a, input.b)): ComposedReading {
+  const { scores, overall, dimensions } = scored;
   const scene = sceneOf(input, scores);
   const { headline, summary } = writeOverview(scene);
   return {
@@ -24,10 +24,11 @@ export function composeReading(input: ReadingInput): ComposedReading {
     overall,
     headline,
     summary,
-    dimensions: dimensions.map(({ key, ...explanation }) => ({
+    dimensions: dimensions.map(({ key, reasons, sun_only }) => ({
       key,
       text: writeDimensionText(scene, key),
-      ...explanation,
+      reasons,
+      sun_only,
     })),
     playbook: writePlaybook(scene),
     sky: scene.sky,

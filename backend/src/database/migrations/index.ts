@@ -1,0 +1,12 @@
+import { appRoleScript } from './010-app-role';
+import { membersScript } from './020-members';
+import { plansScript } from './030-plans';
+import { readingsScript } from './040-readings';
+
+/** Run in the order of their names. A released script is never edited: add another. */
+export const MIGRATIONS: Record<string, string> = {
+  '010-app-role': appRoleScript,
+  '020-members': membersScript,
+  '030-plans': plansScript,
+  '040-readings': readingsScript,
+};

@@ -1,0 +1,5 @@
+import type { MemberTables } from './members';
+import type { PlanTables } from './plans';
+import type { ReadingTables } from './readings';
+
+export type Tables = MemberTables & PlanTables & ReadingTables;

@@ -1,0 +1,36 @@
+import { sql, type RawBuilder } from 'kysely';
+
+/**
+ * Who may see whom. Every query that shows one member anything of another's is built from these,
+ * so blocks, suspension, deletion and review are decided here and nowhere else.
+ */
+
+/** An id, or a column that holds one. */
+export type Who = string | RawBuilder<unknown>;
+
+export function notBlocked(viewer: Who, other: Who): RawBuilder<boolean> {
+  return sql`${other} not in (
+    select blocked_id from blocks where blocker_id = ${viewer}
+    union all select blocker_id from blocks where blocked_id = ${viewer})`;
+}
+
+export function mayViewMember(viewer: Who, other: Who): RawBuilder<boolean> {
+  // A scalar subquery, because the planner may answer EXISTS by hashing every member.
+  return sql`(${other} = ${viewer}::uuid or (
+    (select seen.listed from users seen where seen.id = ${other}) and ${notBlocked(viewer, other)}))`;
+}
+
+/** For the table `plans`, under that name. Those who are going keep a plan that is under review. */
+export function mayViewPlan(viewer: Who): RawBuilder<boolean> {
+  return sql`(${mayViewMember(viewer, sql`plans.host_id`)} and (plans.moderation = 'ok' or ${isGoing(viewer)}))`;
+}
+
+/** For the table `plans`, under that name. */
+export function isGoing(member: Who): RawBuilder<boolean> {
+  return sql`(${member} in (select party.user_id from plan_party party where party.plan_id = plans.id))`;
+}
+
+/** For the table `photos`, under that name. Whatever carries the photo must be visible too. */
+export function photoPassed(viewer: Who): RawBuilder<boolean> {
+  return sql`(photos.moderation = 'approved' or photos.user_id = ${viewer})`;
+}

@@ -1,0 +1,28 @@
+import type { DiscoverQuery } from '../../../../contract/discover';
+import { DISCOVER_LIMITS, PAGE_SIZE } from '../../../../contract/limits';
+import type { PlanSummary } from '../../../../contract/plans';
+import { areaAround, BAND_REACH_KM } from '../../shared/cells';
+import type { Context } from '../../shared/context';
+import { instantAndId, pageOf, readCursor, type InstantAndId, type Listing } from '../../shared/paging';
+import { DAY_SECONDS } from '../../shared/rate-limits';
+import { unfinishedProfile, type Viewer } from '../auth/viewer';
+import { findNearbyPlans } from './plans.queries';
+
+const LAST_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
+
+export async function discoverPlans(ctx: Context, viewer: Viewer, query: DiscoverQuery): Promise<Listing<PlanSummary>> {
+  if (!viewer.geohash5) throw unfinishedProfile();
+  const now = ctx.now();
+  const km = Math.min(DISCOVER_LIMITS.planKm, BAND_REACH_KM[query.band ?? '25+ km']);
+  const cursor = readCursor(query.cursor, instantAndId);
+  const after: InstantAndId = cursor && new Date(cursor[0]) > now ? cursor : [now.toISOString(), LAST_ID];
+
+  const plans = await findNearbyPlans(ctx.db, viewer.id, now, {
+    area: areaAround(viewer.geohash5, km),
+    after,
+    until: new Date(now.getTime() + DISCOVER_LIMITS.days * DAY_SECONDS * 1000),
+    category: query.category,
+    intent: query.intent,
+  });
+  return pageOf(plans, PAGE_SIZE, (plan) => [plan.starts_at, plan.id]);
+}

@@ -1,0 +1,65 @@
+import { sql, type Insertable } from 'kysely';
+
+import type { Photo, PhotoModeration, PhotoPurpose } from '../../../../contract/photos';
+import type { Database } from '../../database/connection';
+import type { Tables } from '../../database/tables';
+import { mayViewMember, mayViewPlan, photoPassed } from '../../database/visibility';
+
+/** A Photo, from the table `photos`. */
+export const photoJson = sql<Photo>`json_build_object('id', photos.id, 'url', '/photos/' || photos.id, 'moderation', photos.moderation)`;
+
+export async function mayViewPhoto(db: Database, viewerId: string, photoId: string): Promise<boolean> {
+  const { rows } = await sql`
+    select from photos where photos.id = ${photoId} and ${photoPassed(viewerId)} and (
+      photos.user_id = ${viewerId}
+      or (purpose = 'profile' and ${mayViewMember(viewerId, sql`photos.user_id`)})
+      or exists (select from plans where plans.photo_id = photos.id and ${mayViewPlan(viewerId)}))`.execute(db);
+  return rows.length > 0;
+}
+
+export interface OwnPhotoRow {
+  id: string;
+  position: number;
+  moderation: PhotoModeration;
+}
+
+export function findProfilePhotos(db: Database, userId: string): Promise<OwnPhotoRow[]> {
+  return db
+    .selectFrom('photos')
+    .select(['id', 'position', 'moderation'])
+    .where('user_id', '=', userId)
+    .where('purpose', '=', 'profile')
+    .orderBy('position')
+    .execute();
+}
+
+export async function ownsPhoto(
+  db: Database,
+  userId: string,
+  photoId: string,
+  purpose: PhotoPurpose,
+): Promise<boolean> {
+  const owned = db.selectFrom('photos').select('id').where('id', '=', photoId).where('user_id', '=', userId);
+  return (await owned.where('purpose', '=', purpose).executeTakeFirst()) !== undefined;
+}
+
+export async function insertPhoto(db: Database, photo: Insertable<Tables['photos']>): Promise<Photo> {
+  const row = await db.insertInto('photos').values(photo).returning(photoJson.as('photo')).executeTakeFirstOrThrow();
+  return row.photo;
+}
+
+export async function deletePhotoRows(db: Database, ids: string[]): Promise<void> {
+  await sql`delete from photos where id = any(${ids}::uuid[])`.execute(db);
+}
+
+export async function placePhotos(db: Database, ids: string[]): Promise<void> {
+  await sql`update photos set position = array_position(${ids}::uuid[], id) where id = any(${ids}::uuid[])`.execute(db);
+}
+
+/** Uploaded for a form that was never saved, or since replaced. */
+export async function findUnusedPhotos(db: Database, uploadedBefore: Date): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    select id from photos where purpose = 'plan' and created_at < ${uploadedBefore}
+      and not exists (select from plans where plans.photo_id = photos.id)`.execute(db);
+  return rows.map(({ id }) => id);
+}

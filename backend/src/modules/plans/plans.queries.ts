@@ -1,0 +1,107 @@
+import { sql, type Insertable, type Selectable, type Updateable } from 'kysely';
+
+import { PAGE_SIZE } from '../../../../contract/limits';
+import type { OwnPlan, PlanDetail } from '../../../../contract/plans';
+import type { Database } from '../../database/connection';
+import type { Tables } from '../../database/tables';
+import { isGoing, mayViewMember, mayViewPlan, photoPassed } from '../../database/visibility';
+import type { InstantAndId } from '../../shared/paging';
+import { photoJson } from '../photos/photos.queries';
+import { memberCard } from '../profiles/member-card';
+import { planSummaryColumns } from './plan-summary';
+
+export type PlanRow = Selectable<Tables['plans']>;
+
+/** Every change to a plan or its guests takes this lock first, so two confirms can't both take the last spot. */
+export function lockPlan(
+  db: Database,
+  viewerId: string,
+  planId: string,
+): Promise<(PlanRow & { visible: boolean }) | undefined> {
+  return db
+    .selectFrom('plans')
+    .selectAll()
+    .select(mayViewPlan(viewerId).as('visible'))
+    .where('id', '=', planId)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+}
+
+export async function findPlanByClientId(db: Database, hostId: string, clientId: string): Promise<string | undefined> {
+  const hosted = db.selectFrom('plans').select('id').where('host_id', '=', hostId);
+  return (await hosted.where('client_id', '=', clientId).executeTakeFirst())?.id;
+}
+
+/** For clients that send no `client_id`: a plan with no guests yet and the same in every way is a repeat. */
+export async function findTwinPlan(db: Database, plan: Insertable<Tables['plans']>): Promise<string | undefined> {
+  const { rows } = await sql<{ id: string }>`
+    select id from plans where host_id = ${plan.host_id} and status <> 'cancelled' and confirmed_count = 0
+      and (title, kind, category, starts_at, ends_at, place_id, place_name, spots, description)
+        = (${plan.title}, ${plan.kind}, ${plan.category}, ${plan.starts_at}, ${plan.ends_at}, ${plan.place_id},
+          ${plan.place_name}, ${plan.spots}, ${plan.description ?? ''})`.execute(db);
+  return rows[0]?.id;
+}
+
+export async function insertPlan(db: Database, plan: Insertable<Tables['plans']>): Promise<PlanRow> {
+  return db.insertInto('plans').values(plan).returningAll().executeTakeFirstOrThrow();
+}
+
+export function changePlanRow(db: Database, planId: string, change: Updateable<Tables['plans']>): Promise<PlanRow> {
+  return db.updateTable('plans').set(change).where('id', '=', planId).returningAll().executeTakeFirstOrThrow();
+}
+
+type PlanDetailRow = PlanDetail & {
+  for_party: Pick<PlanDetail, 'place_name' | 'lat' | 'lng' | 'reading_opt_in'> | null;
+  for_host: Pick<PlanDetail, 'requests'> | null;
+};
+
+export async function findPlanDetail(
+  db: Database,
+  viewerId: string,
+  planId: string,
+  now: Date,
+): Promise<PlanDetail | undefined> {
+  const guestCard = memberCard(viewerId, sql`guest.user_id`);
+  const visibleGuests = sql`plan_requests guest where guest.plan_id = plans.id and ${mayViewMember(viewerId, sql`guest.user_id`)}`;
+  const { rows } = await sql<PlanDetailRow>`
+    select ${planSummaryColumns(viewerId, now)}, plans.description, plans.community_id, plans.place_id,
+      (select ${photoJson} from photos where photos.id = plans.photo_id and ${photoPassed(viewerId)}) as photo,
+      (select coalesce(json_agg(${guestCard} order by guest.updated_at, guest.id), '[]') from ${visibleGuests}
+        and guest.status = 'confirmed' and (plans.kind <> 'one_to_one' or ${isGoing(viewerId)})) as attendees,
+      (select json_build_object('place_name', plans.place_name, 'lat', plans.lat, 'lng', plans.lng, 'reading_opt_in', party.reading_opt_in)
+        from plan_party party where party.plan_id = plans.id and party.user_id = ${viewerId}) as for_party,
+      case when plans.host_id = ${viewerId} then (
+        select json_build_object('requests', coalesce(json_agg(
+          json_build_object('id', guest.id, 'status', guest.status, 'message', guest.message, 'member', ${guestCard})
+          order by guest.created_at, guest.id), '[]'))
+        from ${visibleGuests} and guest.status in ('requested', 'confirmed')) end as for_host
+    from plans where plans.id = ${planId} and ${mayViewPlan(viewerId)}`.execute(db);
+  if (rows.length === 0) return undefined;
+  const { for_party, for_host, ...plan } = rows[0];
+  return { ...plan, ...for_party, ...for_host };
+}
+
+/** Upcoming plans soonest first; past ones, with those that fell through, latest first. */
+export async function findOwnPlans(
+  db: Database,
+  viewerId: string,
+  now: Date,
+  upcoming: boolean,
+  after?: InstantAndId,
+): Promise<OwnPlan[]> {
+  const [beyond, direction] = upcoming ? [sql`>`, sql`asc`] : [sql`<`, sql`desc`];
+  const { rows } = await sql<OwnPlan>`
+    select ${planSummaryColumns(viewerId, now)},
+      (select count(*) from plan_requests waiting
+        where plans.host_id = ${viewerId} and waiting.plan_id = plans.id and waiting.status = 'requested'
+          and plans.status <> 'cancelled' and plans.starts_at > ${now}
+          and ${mayViewMember(viewerId, sql`waiting.user_id`)}) as waiting_count
+    from (
+      select id as plan_id, true as still_in from plans where host_id = ${viewerId}
+      union all select plan_id, status in ('requested', 'confirmed') from plan_requests where user_id = ${viewerId}
+    ) own join plans on plans.id = own.plan_id
+    where (own.still_in and plans.status <> 'cancelled' and plans.ends_at > ${now}) = ${upcoming} and ${mayViewPlan(viewerId)}
+      ${after ? sql`and (plans.starts_at, plans.id) ${beyond} (${after[0]}, ${after[1]})` : sql``}
+    order by plans.starts_at ${direction}, plans.id ${direction} limit ${sql.lit(PAGE_SIZE + 1)}`.execute(db);
+  return rows;
+}

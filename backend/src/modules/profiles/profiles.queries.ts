@@ -1,0 +1,62 @@
+import { sql, type RawBuilder, type Selectable, type Updateable } from 'kysely';
+
+import type { Photo } from '../../../../contract/photos';
+import type { MemberProfile } from '../../../../contract/profiles';
+import type { Database } from '../../database/connection';
+import type { Tables } from '../../database/tables';
+import { mayViewMember, photoPassed } from '../../database/visibility';
+import { photoJson } from '../photos/photos.queries';
+import { cardColumns } from './member-card';
+
+export type ProfileRow = Selectable<Tables['profiles']>;
+export type ProfileChange = Updateable<Tables['profiles']>;
+
+function profilePhotos(viewerId: string): RawBuilder<Photo[]> {
+  return sql`(select coalesce(json_agg(${photoJson} order by photos.position), '[]') from photos
+    where photos.user_id = profiles.user_id and photos.purpose = 'profile' and ${photoPassed(viewerId)})`;
+}
+
+export function findOwnProfile(
+  db: Database,
+  userId: string,
+): Promise<ProfileRow & { complete: boolean; photos: Photo[] }> {
+  return db
+    .selectFrom('profiles')
+    .innerJoin('users', 'users.id', 'profiles.user_id')
+    .selectAll('profiles')
+    .select(['users.profile_complete as complete', profilePhotos(userId).as('photos')])
+    .where('user_id', '=', userId)
+    .executeTakeFirstOrThrow();
+}
+
+type MemberProfileRow = Omit<MemberProfile, 'age'> & { birth_date: string };
+
+export async function findMemberProfile(
+  db: Database,
+  viewerId: string,
+  memberId: string,
+): Promise<MemberProfileRow | undefined> {
+  const { rows } = await sql<MemberProfileRow>`
+    select ${cardColumns(viewerId)}, username, birth_date, sun_sign, city, intent, interests, prompt_id, prompt_answer,
+      ${profilePhotos(viewerId)} as photos
+    from profiles where user_id = ${memberId} and ${mayViewMember(viewerId, sql`profiles.user_id`)}`.execute(db);
+  return rows[0];
+}
+
+/** Makes a member's changes to their own profile and photos take turns. */
+export function lockProfile(db: Database, userId: string): Promise<ProfileRow> {
+  return db.selectFrom('profiles').selectAll().where('user_id', '=', userId).forUpdate().executeTakeFirstOrThrow();
+}
+
+export async function changeProfileRow(db: Database, userId: string, change: ProfileChange): Promise<void> {
+  await db.updateTable('profiles').set(change).where('user_id', '=', userId).execute();
+}
+
+/** Call after anything that changes a profile's required fields or its photos. */
+export async function recheckCompleteness(db: Database, userId: string): Promise<void> {
+  await sql`
+    update users set profile_complete =
+      num_nulls(display_name, username, city_id, intent, prompt_id, prompt_answer) = 0 and cardinality(interests) > 0
+      and exists (select from photos where photos.user_id = users.id and purpose = 'profile' and photos.moderation <> 'rejected')
+    from profiles where profiles.user_id = users.id and users.id = ${userId}`.execute(db);
+}

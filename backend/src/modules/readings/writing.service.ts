@@ -1,0 +1,71 @@
+import type { PlanKind } from '../../../../contract/catalog';
+import { READING_LIMITS } from '../../../../contract/limits';
+import type { Voice } from '../../../../contract/zodiac';
+import { composeReading } from '../../astrology/reading/compose';
+import type { ReadingInput } from '../../astrology/reading/scene';
+import { transact, type Context } from '../../shared/context';
+import type { JobKind } from '../../shared/jobs/job';
+import { tellMembers } from '../../socket/rooms';
+import { changeUnlockedSide, insertSides, unlockSidesOf } from './sides.queries';
+import { findWrittenReadings, insertReadings, lockQueuedReading, storeReading } from './writing.queries';
+
+export const WRITE_READING: JobKind<{ id: string }> = {
+  name: 'write-reading',
+  retries: READING_LIMITS.retries,
+  retrySeconds: 1,
+};
+
+function voiceFor({ kind, category }: ReadingInput['plan']): Voice {
+  return kind === 'one_to_one' && category === 'date' ? 'romantic' : 'friendly';
+}
+
+/** Call in the transaction that confirms the member or opts them in. */
+export async function queueReadingsFor(
+  ctx: Context,
+  plan: { id: string; kind: PlanKind },
+  memberId: string,
+): Promise<void> {
+  if (plan.kind === 'community') return;
+  await ctx.jobs.add(ctx, WRITE_READING, await insertReadings(ctx.db, plan.id, memberId, plan.kind === 'group'));
+}
+
+export function writeReading(ctx: Context, id: string): Promise<void> {
+  return transact(ctx, async (ctx) => {
+    const facts = await lockQueuedReading(ctx.db, id, ctx.now());
+    if (!facts) return;
+    const { user_a, user_b, ...known } = facts;
+    const input: ReadingInput = { id, voice: voiceFor(known.plan), ...known };
+    const { sides, ...content } = composeReading(input);
+
+    await storeReading(ctx.db, input, content);
+    await insertSides(ctx.db, id, [
+      [user_a, sides.a],
+      [user_b, sides.b],
+    ]);
+    tellMembers(ctx, [user_a, user_b], 'reading:ready', { id });
+  });
+}
+
+/**
+ * Fits finished readings to a changed plan, from the signs that they were first written with.
+ * Only the playbook and the sky change, unless the plan became or stopped being a date: then every text takes the new voice.
+ */
+export async function rewriteReadingsOf(ctx: Context, changed: ReadingInput['plan'] & { id: string }): Promise<void> {
+  const { category, kind, starts_at, ends_at, timezone } = changed;
+  const plan = { category, kind, starts_at, ends_at, timezone };
+
+  for (const written of await findWrittenReadings(ctx.db, changed.id)) {
+    const input = { ...written.input, plan, voice: voiceFor(plan) };
+    const { sides, ...fresh } = composeReading(input, written.content);
+    if (input.voice === written.input.voice) {
+      await storeReading(ctx.db, input, { ...written.content, playbook: fresh.playbook, sky: fresh.sky });
+    } else {
+      await storeReading(ctx.db, input, fresh);
+      for (const seat of ['a', 'b'] as const) {
+        await unlockSidesOf(ctx.db, written[`user_${seat}`]);
+        await changeUnlockedSide(ctx.db, input.id, { your_side: JSON.stringify(sides[seat]) });
+      }
+    }
+    tellMembers(ctx, [written.user_a, written.user_b], 'reading:ready', { id: input.id });
+  }
+}

@@ -1,0 +1,31 @@
+import { sql } from 'kysely';
+
+import { signInRoutes } from './modules/auth/auth.routes';
+import { catalogRoutes } from './modules/catalog/catalog.routes';
+import { discoverRoutes } from './modules/discover/discover.routes';
+import { photoRoutes } from './modules/photos/photos.routes';
+import { placeRoutes } from './modules/places/places.routes';
+import { planRoutes } from './modules/plans/plans.routes';
+import { profileRoutes } from './modules/profiles/profiles.routes';
+import { readingRoutes } from './modules/readings/readings.routes';
+import { route, type Route } from './shared/http/route';
+import { Refusal } from './shared/refusal';
+
+const health = route('GET /health', { access: 'anyone' }, async ({ ctx }) => {
+  await sql`select 1`.execute(ctx.db).catch(() => {
+    throw new Refusal(503, 'not_ready', "The database can't be reached.");
+  });
+  return { status: 'ok' };
+});
+
+export const ROUTES: Route[] = [
+  health,
+  ...signInRoutes,
+  ...catalogRoutes,
+  ...placeRoutes,
+  ...profileRoutes,
+  ...photoRoutes,
+  ...discoverRoutes,
+  ...planRoutes,
+  ...readingRoutes,
+];
