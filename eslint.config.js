@@ -104,6 +104,8 @@ export default defineConfig([
       ],
     },
   },
+  // Playwright reads a fixture's needs from its first parameter, even when it has none.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   {
     // Nothing here is React, and the hook rules are the slowest of all.
     files: ['{backend,bench,contract,e2e,scripts}/**'],

@@ -4,7 +4,7 @@ import { installedChromium } from './e2e/support/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
-  globalSetup: './e2e/support/get-browser.ts',
+  globalSetup: ['./e2e/support/get-browser.ts', './backend/src/testing/global-setup.ts'],
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 90_000,

@@ -2,14 +2,14 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { basename } from 'node:path';
-import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { gzipSync } from 'node:zlib';
 
 import { build } from 'esbuild';
 
 import { filesIn, ROOT, run } from './project.js';
 
 const MAX_ENTRY_GZIP_KB = 450;
-const EXPO_CONFIG = ['app.json', 'app.config.js', 'app.config.ts', 'metro.config.cjs', 'metro.config.js'];
+const EXPO_CONFIG = ['app.json', 'babel.config.cjs', 'metro.config.cjs', 'tsconfig.json'];
 
 const PARTS = {
   places: {
@@ -21,7 +21,7 @@ const PARTS = {
     make: () => run(process.execPath, ['--import', 'tsx', 'backend/scripts/index-places.ts']),
   },
   server: { inputs: ['backend/src', 'contract'], make: bundleServer },
-  web: { inputs: ['app', 'src', 'contract', 'assets', 'public', 'tsconfig.json', ...EXPO_CONFIG], make: exportWeb },
+  web: { inputs: ['app', 'src', 'contract', 'assets', 'public', ...EXPO_CONFIG], make: exportWeb },
 };
 
 /** @returns {Promise<void>} */
@@ -54,15 +54,9 @@ function exportWeb() {
     stdio: ['ignore', 'ignore', 'inherit'],
   });
 
-  for (const file of filesIn('dist/web').filter((name) => /\.(js|css|ttf|svg)$/.test(name))) {
-    const bytes = readFileSync(file);
-    writeFileSync(`${file}.gz`, gzipSync(bytes, { level: 9 }));
-    writeFileSync(`${file}.br`, brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }));
-  }
-
   const page = readFileSync('dist/web/index.html', 'utf8');
   const entryScripts = filesIn('dist/web').filter((file) => file.endsWith('.js') && page.includes(basename(file)));
-  const kb = Math.ceil(entryScripts.reduce((sum, file) => sum + readFileSync(`${file}.gz`).length, 0) / 1024);
+  const kb = Math.ceil(entryScripts.reduce((sum, file) => sum + gzipSync(readFileSync(file)).length, 0) / 1024);
   console.error(`The web entry bundle is ${kb} KB gzip; the limit is ${MAX_ENTRY_GZIP_KB}.`);
   if (kb > MAX_ENTRY_GZIP_KB) process.exit(1);
 }
