@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { Pressable, StyleSheet, Switch, View } from 'react-native';
 
 import { colors, size, space } from '@/theme';
 
@@ -67,7 +67,18 @@ export function SwitchRow({ value, onChange, disabled, ...row }: SwitchProps): R
       {...THUMB}
     />
   );
-  return <Row {...row} trailing={control} />;
+  return (
+    <View>
+      <Row {...row} trailing={control} />
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        disabled={disabled}
+        onPress={() => onChange(!value)}
+        style={styles.besideSwitch}
+      />
+    </View>
+  );
 }
 
 /** Rows or other content under an uppercase label. */
@@ -91,5 +102,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   words: { flex: 1 },
+  // A switch alone is too small for a thumb, so the rest of its row works it too.
+  besideSwitch: { position: 'absolute', inset: 0, right: size.control },
   group: { gap: space.xs },
 });

@@ -24,7 +24,8 @@ export function useDiscardGuard(unsaved: boolean): () => void {
   const released = useRef(false);
 
   usePreventRemove(unsaved, async ({ data }) => {
-    if (released.current || (await askToDiscard())) navigation.dispatch(data.action);
+    // `dispatch` would name this screen as the source, and an outer stack ignores a source that it doesn't hold.
+    if (released.current || (await askToDiscard())) navigation.dispatch({ source: undefined, ...data.action });
   });
 
   useEffect(() => {

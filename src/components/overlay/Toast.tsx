@@ -9,6 +9,9 @@ import { colors, radius, size, space } from '@/theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 
+// Clear of the tab bar and of a footer's button.
+const ABOVE_FOOTER = 88;
+
 const useToast = create<{ shown?: { message: string; failed: boolean } }>(() => ({}));
 
 export function toast(message: string): void {
@@ -33,7 +36,7 @@ export function ToastHost(): ReactElement | null {
 
   if (!shown) return null;
   return (
-    <View style={[styles.layer, { top: insets.top + size.control + space.sm }]}>
+    <View style={[styles.layer, { bottom: insets.bottom + ABOVE_FOOTER }]}>
       <View role="alert" style={[styles.toast, shown.failed && styles.failed]}>
         <Icon name={shown.failed ? 'alert-circle' : 'checkmark-circle'} color="white" />
         <Text variant="label" color="white" style={styles.message}>

@@ -22,7 +22,13 @@ function CreateButton(): ReactElement {
   const t = useStrings(commonStrings);
   return (
     <View style={styles.slot}>
-      <Tappable aria-label={t('tabs.create')} onPress={() => router.push('/plans/new')} style={styles.create}>
+      <Tappable
+        role="tab"
+        aria-selected={false}
+        aria-label={t('tabs.create')}
+        onPress={() => router.push('/plans/new')}
+        style={styles.create}
+      >
         <Icon name="add" size={28} color="white" />
       </Tappable>
     </View>

@@ -28,8 +28,8 @@ export function CodeBoxes({ code, onChange, onSubmit, ...field }: Props): ReactE
               style={[
                 inputStyles.box,
                 styles.box,
-                !!field.error && inputStyles.invalid,
                 at === active && inputStyles.focused,
+                !!field.error && inputStyles.invalid,
               ]}
             >
               <Text variant="title" role="none">

@@ -8,7 +8,7 @@ export const signInStrings = defineStrings('signIn', {
     accented: 'Read the tea.',
     pitch: 'Say what you’d like to do, and see who nearby is in. Once you’re a pair, the stars get a word in too.',
     start: 'Continue with e-mail',
-    terms: 'For adults {{age}} and over. Readings are for reflection, not prediction.',
+    terms: 'For adults {{age}} and over.\nReadings are for reflection, not prediction.',
     coffee: 'Coffee and a walk',
     coffeeWhen: 'Saturday morning',
     jazz: 'Late jazz set',
