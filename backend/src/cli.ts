@@ -1,9 +1,21 @@
-import { readSettings, StartupError } from './config/settings';
+import { isLoopback, readSettings, StartupError } from './config/settings';
+import { STAND_IN_CODE } from './modules/auth/stand-in';
+import { SAMPLE_MEMBERS, sampleEmail, type SampleName } from './modules/samples/sample-city';
 import { startServer, type RunningServer } from './server';
 
 function announce({ url, ctx }: RunningServer): void {
   if (ctx.settings.production) return ctx.log.info({ url }, 'ready');
-  console.log(`Local Plans is ready at ${url}/app`);
+  const { host, smtpUrl, sampleData, staffEmails } = ctx.settings;
+  const mailedCode = smtpUrl ? 'the code that is mailed to it' : 'the code that is printed here';
+  const samples = (Object.keys(SAMPLE_MEMBERS) as SampleName[]).map(sampleEmail);
+  const lines = [
+    `Local Plans is ready at ${url}/app`,
+    `Sign in with any address and ${isLoopback(host) ? `the code ${STAND_IN_CODE}` : mailedCode}.`,
+    sampleData && `For a first reading, sign in as ${sampleEmail('marta')}, open Me → My plans and confirm Tiago.`,
+    sampleData && `Sample members, in Lisbon: ${samples.join(', ')}`,
+    `Staff: ${staffEmails.join(', ')}`,
+  ];
+  console.log(lines.filter(Boolean).join('\n'));
 }
 
 try {

@@ -1,6 +1,13 @@
 import { photoJobs } from './modules/photos/photos.jobs';
 import { readingJobs } from './modules/readings/readings.jobs';
+import { sampleJobs } from './modules/samples/samples.jobs';
 import type { JobHandler } from './shared/jobs/job';
 import { upkeepJobs } from './shared/upkeep.jobs';
 
-export const JOBS: JobHandler[] = [...upkeepJobs, ...photoJobs, ...readingJobs];
+export const JOBS: JobHandler[] = [
+  // A line for each module.
+  ...upkeepJobs,
+  ...photoJobs,
+  ...readingJobs,
+  ...sampleJobs,
+];

@@ -10,6 +10,7 @@ import { StartupError, type Settings } from './config/settings';
 import { openDatabase } from './database/connection';
 import { JOBS } from './jobs';
 import { loadGazetteer } from './modules/places/gazetteer';
+import { prepareSampleCity } from './modules/samples/samples.service';
 import type { Context } from './shared/context';
 import { diskFileStore } from './shared/files';
 import { openJobQueue } from './shared/jobs/queue';
@@ -69,7 +70,9 @@ export async function startServer(settings: Settings, now = (): Date => new Date
   }
 
   try {
-    await ctx.jobs.start(ctx, JOBS);
+    await ctx.jobs.install(JOBS);
+    await prepareSampleCity(ctx);
+    await ctx.jobs.work(ctx, JOBS);
     return { url: await listen(http, settings), ctx, stop };
   } catch (error) {
     await stop();

@@ -49,6 +49,7 @@ export const membersScript = /* sql */ `
     verification text not null default 'none' check (verification in ('none', 'pending', 'verified', 'rejected')),
     is_sample boolean not null default false
   );
+  create index on profiles (user_id) where is_sample;
 
   create table photos (
     id uuid primary key,

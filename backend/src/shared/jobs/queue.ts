@@ -13,7 +13,9 @@ const RECURRING_POLL_SECONDS = 20;
 export interface JobQueue {
   /** Joins the transaction in `ctx`, so the jobs exist exactly if its other changes do. */
   add<Data extends object>(ctx: Context, kind: JobKind<Data>, items: Data[]): Promise<void>;
-  start(ctx: Context, handlers: JobHandler[]): Promise<void>;
+  /** After this, jobs can be added. They run once `work` is called. */
+  install(handlers: JobHandler[]): Promise<void>;
+  work(ctx: Context, handlers: JobHandler[]): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -49,9 +51,11 @@ export function openJobQueue(db: Database, log: Logger): JobQueue {
 
   return {
     add,
-    async start(ctx, handlers) {
+    async install(handlers) {
       await boss.start();
       for (const { kind } of handlers) await boss.createQueue(kind.name);
+    },
+    async work(ctx, handlers) {
       for (const handler of handlers) {
         const { kind, cron } = handler;
         if (cron) {

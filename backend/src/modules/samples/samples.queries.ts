@@ -1,0 +1,29 @@
+import { sql } from 'kysely';
+
+import type { Database } from '../../database/connection';
+
+export async function findSampleId(db: Database, email: string): Promise<string | undefined> {
+  const { rows } = await sql<{ id: string }>`
+    select id from users join profiles on user_id = id where email = ${email} and is_sample and status = 'active'`.execute(
+    db,
+  );
+  return rows[0]?.id;
+}
+
+export async function approvePhoto(db: Database, photoId: string): Promise<void> {
+  await db.updateTable('photos').set({ moderation: 'approved' }).where('id', '=', photoId).execute();
+}
+
+export async function hasPlanStarting(db: Database, hostId: string, title: string, after: Date): Promise<boolean> {
+  const { rows } =
+    await sql`select from plans where host_id = ${hostId} and title = ${title} and starts_at > ${after}`.execute(db);
+  return rows.length > 0;
+}
+
+/** Hidden rather than deleted, since real members may share plans and readings with them. */
+export async function showSamples(db: Database, shown: boolean): Promise<void> {
+  const [from, to] = shown ? ['hidden', 'ok'] : ['ok', 'hidden'];
+  await sql`
+    update users set moderation = ${to}
+    where moderation = ${from} and id in (select user_id from profiles where is_sample)`.execute(db);
+}

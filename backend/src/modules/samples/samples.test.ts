@@ -1,0 +1,34 @@
+import { expect, test } from 'vitest';
+
+import { dataOf } from '../../testing/client';
+import { hoursAhead, newMember, readingOf, signUp } from '../../testing/scenes';
+import { serverForSuite } from '../../testing/suite';
+import { SAMPLE_PLANS } from './sample-city';
+import { prepareSampleCity, renewSamplePlans } from './samples.service';
+
+const server = serverForSuite({ SAMPLE_DATA: 'on' });
+const discovered = async () => dataOf((await newMember(server)).get('/discover/plans'));
+
+test('a first reading is one Confirm away', async () => {
+  const marta = await signUp(server, { email: 'marta@example.com' });
+  const waiting = (await dataOf(marta.get('/me/plans'))).find(({ waiting_count }) => waiting_count === 1);
+  const [request] = (await dataOf(marta.get(`/plans/${waiting.id}`))).requests;
+  await dataOf(marta.post(`/requests/${request.id}/confirm`));
+  expect((await readingOf(marta, waiting.id)).partner).toMatchObject({ display_name: 'Tiago', is_sample: true });
+});
+
+test('each sample plan is in the coming week once, however long the server was off', async () => {
+  for (const hours of [0, 0, 24 * 40]) {
+    server.setClock(hoursAhead(hours));
+    await renewSamplePlans(server.ctx);
+    const titles = (await discovered()).map(({ title }) => title);
+    // A plan that would start within half an hour waits for next week, just outside Discover.
+    expect(new Set(titles).size).toBe(titles.length);
+    expect(titles.length).toBeGreaterThanOrEqual(SAMPLE_PLANS.length - 1);
+  }
+});
+
+test('samples disappear when the same database runs without them', async () => {
+  await prepareSampleCity({ ...server.ctx, settings: { ...server.ctx.settings, sampleData: false } });
+  expect(await discovered()).toEqual([]);
+});
