@@ -22,9 +22,9 @@ export interface SignInFlow extends SignInState {
   verify: (change?: Pick<Partial<SignInState>, 'code' | 'birthDate'>) => Promise<void>;
 }
 
-function afterRefusedCode(failure: RequestFailure, birthDate?: string): Partial<SignInState> {
+function afterRefusedCode(failure: RequestFailure): Partial<SignInState> {
   if (failure.code === 'birth_date_required') return { step: 'birth' };
-  if (failure.status === 403 && birthDate) return { step: 'refused' };
+  if (failure.code === 'under_age') return { step: 'refused' };
   if (failure.details.birth_date) return { step: 'birth', failure };
   // The code was not judged, so the same one can be tried again.
   if (failure.status === 0 || failure.status >= 500) return { failure };
@@ -58,7 +58,7 @@ export function useSignIn(): SignInFlow {
     try {
       await signInWithCode({ email: email.trim(), code, birth_date: birthDate });
     } catch (error) {
-      edit({ busy: undefined, ...afterRefusedCode(asFailure(error), birthDate) });
+      edit({ busy: undefined, ...afterRefusedCode(asFailure(error)) });
     }
   };
 
