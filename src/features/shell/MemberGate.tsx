@@ -14,7 +14,7 @@ import { commonStrings } from '@/i18n/en/common';
 export function MemberGate(): ReactElement {
   const t = useStrings(commonStrings);
   const signedIn = useSession((session) => session.token !== null);
-  const { data: me, error, refetch } = useMe();
+  const { data: me, error, isFetching, refetch } = useMe();
   const admitted = signedIn && !!me?.complete;
   const arrivedAt = useRef(useUnstableGlobalHref());
 
@@ -25,7 +25,8 @@ export function MemberGate(): ReactElement {
 
   if (admitted) return <Stack screenOptions={{ headerShown: false }} />;
   if (!signedIn) return <Redirect href="/welcome" />;
-  if (me) return <Redirect href="/onboarding" />;
+  // A saved profile may have been finished since, on another device.
+  if (me && !isFetching) return <Redirect href="/onboarding" />;
   return (
     <Screen header="none" footer={error && <Button variant="plain" label={t('signOut')} onPress={signOutHere} />}>
       {error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />}

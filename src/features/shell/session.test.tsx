@@ -24,6 +24,13 @@ test('an unfinished profile goes to onboarding', async () => {
   expect((await openApp('/me')).getPathname()).toBe('/onboarding');
 });
 
+test('a profile finished on another device skips onboarding', async () => {
+  fakeApi.reply({ 'GET /me': ok({ ...ME, complete: false }) });
+  await visitThenQuit();
+  fakeApi.reply({ 'GET /me': ok(ME) });
+  expect((await openApp('/me')).getPathname()).toBe('/me');
+});
+
 test('a visitor can’t open onboarding', async () => {
   expect((await openApp('/onboarding', { signedIn: false })).getPathname()).toBe('/welcome');
 });
