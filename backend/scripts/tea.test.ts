@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { composeReading } from '../src/astrology/reading/compose';
-import { readingInputs, sampleInputs } from '../test/reading-inputs';
+import { readingInputs, sampleInputs } from '../src/astrology/testing/reading-inputs';
 import { parseTeaLine } from './tea-input';
 
 const [first, second] = sampleInputs(2, 1);

@@ -27,16 +27,28 @@ export function aspectBetween(one: Sign, other: Sign): Aspect {
 }
 
 /** Every two of a list, the earlier one first: 'fire-fire', 'fire-earth' and so on, but never 'earth-fire'. */
-export type PairOf<List> = List extends readonly [infer First extends string, ...infer Rest extends string[]]
+type PairOf<List> = List extends readonly [infer First extends string, ...infer Rest extends string[]]
   ? `${First}-${First | Rest[number]}` | PairOf<Rest>
   : never;
 
-/** The key of two signs, elements or modalities in a table that lists each pair once. */
-export function pairFrom<List extends readonly string[]>(
-  list: List,
-  one: List[number],
-  other: List[number],
-): PairOf<List> {
+/** Keys of the tables that list each pair once. */
+export type SignPair = PairOf<typeof SIGNS>;
+export type ElementPair = PairOf<typeof ELEMENTS>;
+export type ModalityPair = PairOf<typeof MODALITIES>;
+
+function pairFrom<List extends readonly string[]>(list: List, one: List[number], other: List[number]): PairOf<List> {
   const pair = list.indexOf(one) <= list.indexOf(other) ? `${one}-${other}` : `${other}-${one}`;
   return pair as PairOf<List>;
+}
+
+export function signPairOf(one: Sign, other: Sign): SignPair {
+  return pairFrom(SIGNS, one, other);
+}
+
+export function elementPairOf(one: Sign, other: Sign): ElementPair {
+  return pairFrom(ELEMENTS, elementOf(one), elementOf(other));
+}
+
+export function modalityPairOf(one: Sign, other: Sign): ModalityPair {
+  return pairFrom(MODALITIES, modalityOf(one), modalityOf(other));
 }

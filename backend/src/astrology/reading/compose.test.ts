@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 
 import { CATEGORIES, INTERESTS } from '../../../../contract/catalog';
 import { MOODS, OPTIONAL_BODIES, SIGNS } from '../../../../contract/zodiac';
-import { readingInputs, sampleInputs } from '../../../test/reading-inputs';
+import { readingInputs, sampleInputs } from '../testing/reading-inputs';
 import { ELEMENTS, MODALITIES } from '../signs';
 import { composeReading } from './compose';
 

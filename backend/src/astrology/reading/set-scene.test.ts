@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { sampleInputs } from '../../../test/reading-inputs';
+import { sampleInputs } from '../testing/reading-inputs';
 import { sceneOf } from './set-scene';
 
 const [input] = sampleInputs(1, 1);

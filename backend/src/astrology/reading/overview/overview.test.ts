@@ -2,11 +2,11 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { DIMENSIONS, SIGNS, VOICES } from '../../../../../contract/zodiac';
+import { withNames } from '../names';
 import type { Scene } from '../scene';
 import { sceneOf } from '../set-scene';
 import { writeDimensionText, writeOverview } from '.';
 import { chooseAfter } from './echoes';
-import { withNames } from './names';
 import { DIMENSION_PASSAGES } from './passages/dimensions';
 import { HEADLINES } from './passages/headlines';
 import { LESSONS } from './passages/lessons';

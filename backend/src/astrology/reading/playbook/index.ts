@@ -1,8 +1,8 @@
 import { labelOf } from '../../../../../contract/catalog';
 import type { PlaybookSection } from '../../../../../contract/readings';
-import { DIMENSIONS } from '../../../../../contract/zodiac';
+import { fillSlots } from '../../fill';
 import type { Scene } from '../scene';
-import { fillSlots } from './fill';
+import { rankDimensions } from '../topics';
 import { ACTIVITIES } from './passages/activities';
 import { COMPANY, type Company } from './passages/company';
 import { ENDINGS } from './passages/endings';
@@ -34,8 +34,7 @@ export function writePlaybook(scene: Scene): PlaybookSection[] {
   const { category } = plan;
   const pick = pickFor(scene);
   const opener = pick(OPENERS[category], 'opener');
-  // The last of equals, which is the one that the summary names.
-  const lowest = DIMENSIONS.reduce((low, key) => (scores[key] <= scores[low] ? key : low));
+  const [lowest] = rankDimensions(scores).slice(-1);
 
   return [
     {

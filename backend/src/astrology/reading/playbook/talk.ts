@@ -1,6 +1,7 @@
-import { labelOf, type Interest } from '../../../../../contract/catalog';
+import type { Interest } from '../../../../../contract/catalog';
+import { fillSlots } from '../../fill';
+import { nameIn } from '../names';
 import type { Reader, Scene } from '../scene';
-import { fillSlots } from './fill';
 import { INTEREST_QUESTIONS } from './passages/interest-questions';
 import { NO_INTERESTS, OWN_LEAD_INS, SHARED_LEAD_INS } from './passages/lead-ins';
 import { pickFor } from './pick';
@@ -24,11 +25,6 @@ function topicsOf(scene: Scene): Topic[] {
   return [pick(pools[0], 'interest'), pick(pools[1] ?? pools[0], 'interest', 1)];
 }
 
-/** Namesakes are told apart by their suns. */
-function nameOf({ name, signs }: Reader, { a, b }: Scene): string {
-  return a.name === b.name ? `${name} the ${labelOf(signs.sun)}` : name;
-}
-
 function inProse(interest: Interest): string {
   return interest === 'pilates' ? 'Pilates' : interest;
 }
@@ -43,7 +39,7 @@ export function interestTalk(scene: Scene): string[] {
     // Two steps apart, because one step is what an evening plan takes.
     const step = index * 2;
     const leadIn = owner
-      ? fillSlots(pick(OWN_LEAD_INS, 'lead-in', step), { interest: inProse(interest), name: nameOf(owner, scene) })
+      ? fillSlots(pick(OWN_LEAD_INS, 'lead-in', step), { interest: inProse(interest), name: nameIn(scene, owner) })
       : fillSlots(pick(SHARED_LEAD_INS, 'lead-in', step), { interest: inProse(interest) });
     return `${leadIn} “${pick(INTEREST_QUESTIONS[interest], 'question', step)}”`;
   });

@@ -1,6 +1,6 @@
-import { labelOf } from '../../../../../contract/catalog';
 import type { DimensionReading, Reason, Scores } from '../../../../../contract/readings';
 import { DIMENSIONS, type Dimension } from '../../../../../contract/zodiac';
+import { nameIn } from '../names';
 import type { Reader } from '../scene';
 import { enteredReasons } from './entered-reasons';
 import { profileReasons } from './profile-reasons';
@@ -18,11 +18,6 @@ export interface PairScores {
 /** Rounds to the nearest whole point but never to none, so that every listed reason counts. */
 function wholePoints(points: number): number {
   return Math.sign(points) * Math.max(1, Math.round(Math.abs(points)));
-}
-
-/** Reasons say whose sign or interest they mean, so namesakes are told apart by their suns. */
-function toldApart(reader: Reader, other: Reader): Reader {
-  return reader.name === other.name ? { ...reader, name: `${reader.name} the ${labelOf(reader.signs.sun)}` } : reader;
 }
 
 function explain(key: Dimension, a: Reader, b: Reader): ScoredDimension {
@@ -45,7 +40,8 @@ function scoreFrom(reasons: Reason[]): number {
 
 /** The seven scores of a pair, each with its reasons, weightiest first. They are the same in either order. */
 export function scorePair(a: Reader, b: Reader): PairScores {
-  const dimensions = DIMENSIONS.map((key) => explain(key, toldApart(a, b), toldApart(b, a)));
+  const [one, other] = [a, b].map((reader) => ({ ...reader, name: nameIn({ a, b }, reader) }));
+  const dimensions = DIMENSIONS.map((key) => explain(key, one, other));
   const scores = Object.fromEntries(dimensions.map(({ key, reasons }) => [key, scoreFrom(reasons)])) as Scores;
   const overall = Math.round(DIMENSIONS.reduce((sum, key) => sum + scores[key], 0) / DIMENSIONS.length);
   return { scores, overall, dimensions };

@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 
 import { DIMENSIONS, SIGNS } from '../../../../../contract/zodiac';
 import { ASPECTS, ELEMENTS, MODALITIES } from '../../signs';
-import { readingInputs, sampleInputs } from '../../../../test/reading-inputs';
+import { readingInputs, sampleInputs } from '../../testing/reading-inputs';
 import { bandOf } from '../scene';
 import { scorePair } from '.';
 import { CONTACT_REASONS, TONE_OF } from './passages/entered-signs';

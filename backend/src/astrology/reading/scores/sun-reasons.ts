@@ -1,7 +1,7 @@
 import { labelOf } from '../../../../../contract/catalog';
 import type { Reason } from '../../../../../contract/readings';
 import type { Dimension, Sign } from '../../../../../contract/zodiac';
-import { aspectBetween, elementOf, ELEMENTS, MODALITIES, modalityOf, pairFrom } from '../../signs';
+import { aspectBetween, elementOf, elementPairOf, modalityPairOf } from '../../signs';
 import { SUN_ASPECT_REASONS } from './passages/sun-aspects';
 import { ELEMENT_REASONS, MODALITY_REASONS, POLARITY_REASONS } from './passages/temperaments';
 import { ELEMENT_POINTS, MODALITY_POINTS, POLARITY_POINTS, SUN_ASPECT_POINTS, type PolarityPair } from './weights';
@@ -27,10 +27,10 @@ function temperamentReason(key: Dimension, one: Sign, other: Sign): Reason {
     return { text: POLARITY_REASONS[pair], points: POLARITY_POINTS[pair] };
   }
   if (key === 'growth' || key === 'initiative_pace') {
-    const pair = pairFrom(MODALITIES, modalityOf(one), modalityOf(other));
+    const pair = modalityPairOf(one, other);
     return { text: MODALITY_REASONS[key][pair], points: MODALITY_POINTS[pair][key] };
   }
-  const pair = pairFrom(ELEMENTS, elementOf(one), elementOf(other));
+  const pair = elementPairOf(one, other);
   return { text: ELEMENT_REASONS[key][pair], points: ELEMENT_POINTS[pair][key] };
 }
 

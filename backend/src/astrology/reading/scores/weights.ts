@@ -3,7 +3,7 @@
  * if you turn one from a plus to a minus, reword the other.
  */
 import type { Body, Dimension } from '../../../../../contract/zodiac';
-import type { Aspect, ELEMENTS, MODALITIES, PairOf } from '../../signs';
+import type { Aspect, ElementPair, ModalityPair } from '../../signs';
 
 export const STARTING_SCORE = 50;
 
@@ -28,7 +28,6 @@ export const POLARITY_POINTS = { outward: 12, mixed: 5, inward: 2 };
 export type PolarityPair = keyof typeof POLARITY_POINTS;
 
 export type ElementDimension = 'emotional_rhythm' | 'communication' | 'intimacy' | 'everyday_fit';
-export type ElementPair = PairOf<typeof ELEMENTS>;
 
 /** With polarity, each element's rows add up to nearly the same total, so that no sign is favoured overall. */
 // prettier-ignore
@@ -46,7 +45,6 @@ export const ELEMENT_POINTS: Record<ElementPair, Record<ElementDimension, number
 };
 
 export type ModalityDimension = 'growth' | 'initiative_pace';
-export type ModalityPair = PairOf<typeof MODALITIES>;
 
 /** Cardinal signs start things, fixed signs keep them going, and mutable signs adapt them. */
 // prettier-ignore

@@ -1,10 +1,11 @@
 import { labelOf } from '../../../../../contract/catalog';
 import type { Section } from '../../../../../contract/readings';
-import { DIMENSIONS, type Dimension, type Voice } from '../../../../../contract/zodiac';
+import { DIMENSIONS } from '../../../../../contract/zodiac';
 import { choose } from '../../choose';
+import { fillSlots } from '../../fill';
 import { aspectBetween, elementOf } from '../../signs';
-import { fillSlots } from '../playbook/fill';
 import type { Scene, Seat } from '../scene';
+import { rankDimensions, topicOf } from '../topics';
 import { writeMoodSection } from './mood';
 import { INTENT_NEEDS } from './passages/intent';
 import { QUESTION_CLOSINGS, QUESTION_LEADS } from './passages/question-frame';
@@ -23,12 +24,6 @@ const SCORE_TOPICS = {
   trip: { passages: WEAKEST_SCORE, rank: DIMENSIONS.length - 1 },
 };
 
-const FRIENDLY_NAMES: Partial<Record<Dimension, string>> = { attraction: 'spark', intimacy: 'openness' };
-
-function nameOf(dimension: Dimension, voice: Voice): string {
-  return (voice === 'friendly' && FRIENDLY_NAMES[dimension]) || dimension;
-}
-
 function acquaintanceOf(scene: Scene): Acquaintance {
   return scene.first_meeting ? 'first' : 'again';
 }
@@ -37,12 +32,11 @@ function acquaintanceOf(scene: Scene): Acquaintance {
 function signAndScore(scene: Scene, seat: Seat, topic: keyof typeof SCORE_TOPICS): string {
   const { passages, rank } = SCORE_TOPICS[topic];
   const speaker = speakerFor(topic, scene[seat].signs, scene.id);
-  // Ties fall as they do in the summary, so that both name the same score.
-  const dimension = DIMENSIONS.toSorted((one, other) => scene.scores[other] - scene.scores[one])[rank];
+  const dimension = rankDimensions(scene.scores)[rank];
   const onScore = [...passages[dimension].anyone, ...passages[dimension][elementOf(speaker.sign)]];
   return [
     pickSentence(speaker.sentences, scene, seat, topic),
-    fillSlots(pickSentence(onScore, scene, seat, `${topic}:score`), { dimension: nameOf(dimension, scene.voice) }),
+    fillSlots(pickSentence(onScore, scene, seat, `${topic}:score`), { dimension: topicOf(dimension, scene.voice) }),
   ].join(' ');
 }
 

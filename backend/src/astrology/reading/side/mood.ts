@@ -1,8 +1,8 @@
 import { labelOf } from '../../../../../contract/catalog';
 import type { Section } from '../../../../../contract/readings';
 import type { Mood } from '../../../../../contract/zodiac';
+import { fillSlots } from '../../fill';
 import { elementOf } from '../../signs';
-import { fillSlots } from '../playbook/fill';
 import type { Scene, Seat } from '../scene';
 import { MOOD_ADVICE, MOOD_MOON_ADVICE } from './passages/mood-advice';
 import { MOOD_PORTRAITS } from './passages/mood-sun';

@@ -1,4 +1,5 @@
-import type { DimensionPassages, ElementPair } from './types';
+import type { ElementPair } from '../../../signs';
+import type { DimensionPassages } from './types';
 
 /** Attraction in the friendly voice: how each takes to people. */
 export const SPARK: DimensionPassages<ElementPair> = {

@@ -5,7 +5,8 @@ import { EVERYDAY_FIT } from './everyday-fit';
 import { GROWTH } from './growth';
 import { INITIATIVE_PACE } from './initiative-pace';
 import { INTIMACY, OPENNESS } from './intimacy';
-import type { DimensionPassages, PairingOf, Topic } from './types';
+import type { Topic } from '../../topics';
+import type { DimensionPassages, PairingOf } from './types';
 
 export const DIMENSION_PASSAGES: { [Of in Topic]: DimensionPassages<PairingOf<Of>> } = {
   spark: SPARK,

@@ -1,4 +1,5 @@
-import type { DimensionPassages, ElementPair } from './types';
+import type { ElementPair } from '../../../signs';
+import type { DimensionPassages } from './types';
 
 /** How each has a mood and gets over it. */
 export const EMOTIONAL_RHYTHM: DimensionPassages<ElementPair> = {

@@ -1,4 +1,5 @@
-import type { DimensionPassages, ElementPair } from './types';
+import type { ElementPair } from '../../../signs';
+import type { DimensionPassages } from './types';
 
 /** How each handles clocks, errands and days off. */
 export const EVERYDAY_FIT: DimensionPassages<ElementPair> = {

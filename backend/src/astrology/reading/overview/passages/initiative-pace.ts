@@ -1,4 +1,5 @@
-import type { DimensionPassages, ModalityPair } from './types';
+import type { ModalityPair } from '../../../signs';
+import type { DimensionPassages } from './types';
 
 /** How each starts, keeps going and changes course. */
 export const INITIATIVE_PACE: DimensionPassages<ModalityPair> = {

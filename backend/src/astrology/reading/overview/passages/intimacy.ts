@@ -1,4 +1,5 @@
-import type { DimensionPassages, ElementPair } from './types';
+import type { ElementPair } from '../../../signs';
+import type { DimensionPassages } from './types';
 
 /** Intimacy in the friendly voice: how each comes to trust. */
 export const OPENNESS: DimensionPassages<ElementPair> = {

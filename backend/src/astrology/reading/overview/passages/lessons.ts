@@ -1,7 +1,8 @@
-import type { Passages, SunPair } from './types';
+import type { SignPair } from '../../../signs';
+import type { Passages } from './types';
 
 /** Growth styles for the two signs themselves: what each is good at, with no promise that it rubs off. */
-export const LESSONS: Record<SunPair, Passages> = {
+export const LESSONS: Record<SignPair, Passages> = {
   'aries-aries': ['You both learn by running at things, and each knows the bruises well.'],
   'aries-taurus': ['{aries} knows how to begin before feeling ready, and {taurus} how to stay once it gets dull.'],
   'aries-gemini': ['{aries} can make up a mind in seconds, and {gemini} can change one without embarrassment.'],

@@ -1,7 +1,8 @@
-import type { Passages, SunPair } from './types';
+import type { SignPair } from '../../../signs';
+import type { Passages } from './types';
 
 /** A summary opens with the two sun signs in one small scene, which passes no verdict on their fit. */
-export const PORTRAITS: Record<SunPair, Passages> = {
+export const PORTRAITS: Record<SignPair, Passages> = {
   'aries-aries': [
     'Two Aries have both already pressed the button for the lift, several times.',
     'Put two Aries together and you hear “it can’t be that hard” in stereo.',

@@ -1,4 +1,5 @@
-import type { Passages, Topic } from './types';
+import type { Topic } from '../../topics';
+import type { Passages } from './types';
 
 /** For the highest score. */
 export const STRENGTHS: Record<Topic, Passages> = {

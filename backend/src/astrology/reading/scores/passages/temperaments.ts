@@ -1,4 +1,5 @@
-import type { ElementDimension, ElementPair, ModalityDimension, ModalityPair, PolarityPair } from '../weights';
+import type { ElementPair, ModalityPair } from '../../../signs';
+import type { ElementDimension, ModalityDimension, PolarityPair } from '../weights';
 
 export const POLARITY_REASONS: Record<PolarityPair, string> = {
   outward: 'Both suns are in outward-facing signs, so when you are interested, it shows.',

@@ -1,7 +1,7 @@
 import type { Mood } from '../../../../../../contract/zodiac';
 import type { SentencesByElement } from './types';
 
-/** What to do with a mood, by the sun's element. A nervous or tired reader is always left free to stop. */
+/** What to do with a mood, by the sun’s element. A nervous or tired reader is always left free to stop. */
 export const MOOD_ADVICE: Record<Mood, SentencesByElement> = {
   excited: {
     fire: [
@@ -77,7 +77,7 @@ export const MOOD_ADVICE: Record<Mood, SentencesByElement> = {
   },
 };
 
-/** The same by the Moon's element, for a reader who has entered it. `{moon}` is its sign. */
+/** The same by the Moon’s element, for a reader who has entered it. `{moon}` is its sign. */
 export const MOOD_MOON_ADVICE: Record<Mood, SentencesByElement> = {
   excited: {
     fire: [

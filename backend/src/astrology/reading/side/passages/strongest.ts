@@ -1,6 +1,6 @@
 import type { SentencesByDimension } from './types';
 
-/** The pair's highest score, as something that the reader brings. It follows a sentence about one of their signs. */
+/** The pair’s highest score, as something that the reader brings. It follows a sentence about one of their signs. */
 export const STRONGEST_SCORE: SentencesByDimension = {
   attraction: {
     anyone: [

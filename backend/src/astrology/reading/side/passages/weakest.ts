@@ -1,6 +1,6 @@
 import type { SentencesByDimension } from './types';
 
-/** The pair's lowest score, as a habit to watch. Lowest may still be high, so no sentence calls it low. */
+/** The pair’s lowest score, as a habit to watch. Lowest may still be high, so no sentence calls it low. */
 export const WEAKEST_SCORE: SentencesByDimension = {
   attraction: {
     anyone: [

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
-import { CATEGORIES, INTENTS, INTERESTS } from '../../contract/catalog';
-import { PROFILE_LIMITS } from '../../contract/limits';
-import { OPTIONAL_BODIES, SIGNS } from '../../contract/zodiac';
-import type { Chart } from '../src/astrology/signs';
-import type { Reader, ReadingInput } from '../src/astrology/reading/scene';
+import { CATEGORIES, INTENTS, INTERESTS } from '../../../../contract/catalog';
+import { PROFILE_LIMITS } from '../../../../contract/limits';
+import { OPTIONAL_BODIES, SIGNS } from '../../../../contract/zodiac';
+import type { Chart } from '../signs';
+import type { Reader, ReadingInput } from '../reading/scene';
 
 /** Made-up pairs and plans, for tests and benchmarks. */
 export type SignsEntered = 'none' | 'some' | 'all';
