@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { Screen } from '@/components/Screen';
-
-export default function OnboardingRoute(): ReactElement {
-  return <Screen header="none" />;
-}
+export { Onboarding as default } from '@/features/onboarding/Onboarding';

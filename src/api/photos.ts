@@ -15,3 +15,11 @@ export function photoForm(file: PhotoFile, fields: Record<string, string> = {}):
 export function sendPhoto(file: PhotoFile, purpose: PhotoPurpose): Promise<Photo> {
   return api.upload('/photos', photoForm(file, { purpose }));
 }
+
+export function discardOwnPhoto(id: string): Promise<void> {
+  return api.delete(`/photos/${id}`);
+}
+
+export function savePhotoOrder(ids: string[]): Promise<void> {
+  return api.put('/me/photo-order', { ids });
+}

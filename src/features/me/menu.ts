@@ -24,6 +24,9 @@ export const ME_MENU: { title: TextKey; rows: MenuRow[] }[] = [
   },
   {
     title: 'groups.profile',
-    rows: [{ label: 'rows.signs', icon: 'planet-outline', href: '/signs' }],
+    rows: [
+      { label: 'rows.editProfile', icon: 'person-outline', href: '/edit-profile' },
+      { label: 'rows.signs', icon: 'planet-outline', href: '/signs' },
+    ],
   },
 ];
