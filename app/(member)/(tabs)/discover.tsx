@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { Screen } from '@/components/Screen';
-
-export default function DiscoverRoute(): ReactElement {
-  return <Screen header="tab" />;
-}
+export { DiscoverScreen as default } from '@/features/discover/DiscoverScreen';

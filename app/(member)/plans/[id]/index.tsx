@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { PlanScreen } from '@/features/plans/detail/PlanScreen';
+
+export default function PlanRoute(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <PlanScreen id={id} />;
+}

@@ -1,0 +1,71 @@
+import type { NewPlanBody, OwnPlan, PlanChangeBody, PlanDetail, RequestState } from '@contract/plans';
+import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+
+import { api } from './client';
+import { discoverKey } from './discover';
+import { queryClient } from './queryClient';
+import { usePages, type PagesQuery } from './usePages';
+
+export type PlanPeriod = 'upcoming' | 'past';
+export type RequestMove = 'confirm' | 'decline' | 'remove' | 'withdraw';
+
+const WATCH_MS = 10_000;
+const SAVED_COPY_FRESH_MS = 60_000;
+
+const ownPlansKey = ['own-plans'] as const;
+const planKey = (id: string): string[] => ['plan', id];
+const planPath = (id: string): string => `/plans/${encodeURIComponent(id)}`;
+
+function planQuery(id: string): UseQueryOptions<PlanDetail> {
+  return { queryKey: planKey(id), queryFn: () => api.get<PlanDetail>(planPath(id)), meta: { persist: true } };
+}
+
+/** With `watch`, new requests and the host's answer appear while the member waits. */
+export function usePlan(id: string, { watch = false } = {}): UseQueryResult<PlanDetail> {
+  return useQuery({ ...planQuery(id), refetchInterval: watch && WATCH_MS });
+}
+
+/** Keeps a plan on the device, so that its venue can be read on the way there with no signal. */
+export function savePlanForOffline(id: string): void {
+  void queryClient.prefetchQuery({ ...planQuery(id), staleTime: SAVED_COPY_FRESH_MS });
+}
+
+export function useOwnPlans(when: PlanPeriod): PagesQuery<OwnPlan> {
+  return usePages({ queryKey: ownPlansKey, path: '/me/plans', params: { when }, persist: true });
+}
+
+function refreshLists(): void {
+  for (const queryKey of [discoverKey, ownPlansKey]) void queryClient.invalidateQueries({ queryKey });
+}
+
+function remember(plan: PlanDetail): PlanDetail {
+  queryClient.setQueryData(planKey(plan.id), plan);
+  refreshLists();
+  return plan;
+}
+
+/** Also after a refusal, which usually means that the plan changed under the member. */
+function refreshPlan(id: string): Promise<void> {
+  refreshLists();
+  return queryClient.invalidateQueries({ queryKey: planKey(id) });
+}
+
+export function publishPlan(body: NewPlanBody): Promise<PlanDetail> {
+  return api.post<PlanDetail>('/plans', body).then(remember);
+}
+
+export function changePlan(id: string, body: PlanChangeBody): Promise<PlanDetail> {
+  return api.patch<PlanDetail>(planPath(id), body).then(remember);
+}
+
+export function cancelPlan(id: string): Promise<PlanDetail> {
+  return api.post<PlanDetail>(`${planPath(id)}/cancel`).then(remember);
+}
+
+export function askToJoin(planId: string, message: string): Promise<RequestState> {
+  return api.post<RequestState>(`${planPath(planId)}/requests`, { message }).finally(() => refreshPlan(planId));
+}
+
+export function moveRequest(planId: string, requestId: string, move: RequestMove): Promise<RequestState> {
+  return api.post<RequestState>(`/requests/${requestId}/${move}`).finally(() => refreshPlan(planId));
+}

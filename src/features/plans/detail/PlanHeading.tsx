@@ -1,0 +1,35 @@
+import type { PlanDetail } from '@contract/plans';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/Text';
+import { useStrings } from '@/i18n';
+import { planStrings } from '@/i18n/en/plans';
+import { space } from '@/theme';
+
+import { PlanPhoto } from '../PlanPhoto';
+import { PlanTile } from '../PlanTile';
+
+export function PlanHeading({ plan }: { plan: PlanDetail }): ReactElement {
+  const t = useStrings(planStrings);
+  return (
+    <>
+      {plan.photo && <PlanPhoto photo={plan.photo} label={t('detail.photo', { title: plan.title })} />}
+      <View style={styles.heading}>
+        {!plan.photo && <PlanTile category={plan.category} />}
+        <View style={styles.words}>
+          <Text
+            variant="overline"
+            color="accent"
+          >{`${t(`categories.${plan.category}`)} · ${t(`kinds.${plan.kind}`)}`}</Text>
+          <Text variant="title">{plan.title}</Text>
+        </View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', gap: space.lg },
+  words: { flex: 1, justifyContent: 'center', gap: space.xs },
+});

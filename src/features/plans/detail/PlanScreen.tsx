@@ -1,0 +1,62 @@
+import type { PlanDetail } from '@contract/plans';
+import { useIsFocused } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { usePlan } from '@/api/plans';
+import { RowGroup } from '@/components/Row';
+import { Screen } from '@/components/Screen';
+import { QueryView } from '@/components/state/QueryView';
+import { isRefusal } from '@/components/state/States';
+import { Text } from '@/components/Text';
+import { PlanReadings } from '@/features/reading/PlanReadings';
+import { useStrings } from '@/i18n';
+import { planStrings } from '@/i18n/en/plans';
+
+import { isGoing, isOver, phaseOf, useStanding } from '../standing';
+import { HostActions } from './HostActions';
+import { JoinBar } from './JoinBar';
+import { MoveButton } from './MoveButton';
+import { PlanFacts } from './PlanFacts';
+import { PlanHeading } from './PlanHeading';
+import { PlanNotice } from './PlanNotice';
+import { PlanPeople } from './PlanPeople';
+import { WaitingRequests } from './WaitingRequests';
+
+export function PlanScreen({ id }: { id: string }): ReactElement {
+  const t = useStrings(planStrings);
+  const query = usePlan(id, { watch: useIsFocused() });
+  const shown = isRefusal(query.error) ? undefined : query.data;
+  return (
+    <Screen
+      title={t('detail.title')}
+      footer={shown && !shown.requests && shown.my_request?.status !== 'confirmed' && <JoinBar plan={shown} />}
+    >
+      <QueryView query={query}>{(plan) => <PlanBody plan={plan} />}</QueryView>
+    </Screen>
+  );
+}
+
+function PlanBody({ plan }: { plan: PlanDetail }): ReactElement {
+  const t = useStrings(planStrings);
+  const standing = useStanding(plan);
+  const live = !isOver(phaseOf(plan));
+  return (
+    <>
+      <PlanHeading plan={plan} />
+      {isGoing(standing) && <PlanNotice plan={plan} />}
+      <PlanFacts plan={plan} />
+      {live && standing === 'host' && <WaitingRequests plan={plan} />}
+      {isGoing(standing) && <PlanReadings plan={plan} />}
+      {!!plan.description && (
+        <RowGroup title={t('detail.about')}>
+          <Text selectable>{plan.description}</Text>
+        </RowGroup>
+      )}
+      <PlanPeople plan={plan} />
+      {live && standing === 'host' && <HostActions plan={plan} />}
+      {live && plan.my_request?.status === 'confirmed' && (
+        <MoveButton action="leave" planId={plan.id} requestId={plan.my_request.id} />
+      )}
+    </>
+  );
+}

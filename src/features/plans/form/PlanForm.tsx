@@ -1,0 +1,124 @@
+import { PLAN_LIMITS } from '@contract/limits';
+import type { NewPlanBody, PlanDetail } from '@contract/plans';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { StyleSheet, View, type ScrollView } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { FormError, FormTextField, showFailure } from '@/components/form/Form';
+import { useDiscardGuard } from '@/components/form/useDiscardGuard';
+import { toast } from '@/components/overlay/Toast';
+import { usePhotoUpload } from '@/components/photo/usePhotoUpload';
+import { Screen } from '@/components/Screen';
+import { Note } from '@/components/Tag';
+import { Text } from '@/components/Text';
+import { useOnline } from '@/hooks/useOnline';
+import { useStrings } from '@/i18n';
+import { planFormStrings } from '@/i18n/en/plan-form';
+import { colors, size, space } from '@/theme';
+
+import { bodyOf, DRAFT_FIELDS, type PlanDraft } from './draft';
+import { PhotoField } from './PhotoField';
+import { WhatFields } from './WhatFields';
+import { WhenFields } from './WhenFields';
+import { WhereFields } from './WhereFields';
+
+const SECTIONS = {
+  what: ['title', 'kind', 'spots', 'category'],
+  where: ['area', 'venue', 'pin'],
+  when: ['day', 'start', 'end'],
+  more: ['description', 'photo'],
+} as const satisfies Record<string, (keyof PlanDraft)[]>;
+type SectionName = keyof typeof SECTIONS;
+
+const SECTION_ORDER = Object.keys(SECTIONS) as SectionName[];
+
+interface Props {
+  initial: PlanDraft;
+  /** The plan that is being edited. */
+  published?: PlanDetail;
+  save: (body: NewPlanBody) => Promise<PlanDetail>;
+  onSaved: (plan: PlanDetail) => void;
+}
+
+export function PlanForm({ initial, published, save, onSaved }: Props): ReactElement {
+  const t = useStrings(planFormStrings);
+  const mode = published ? 'edit' : 'create';
+  const online = useOnline();
+  const upload = usePhotoUpload('plan');
+  const form = useForm<PlanDraft>({ defaultValues: initial, shouldFocusError: false });
+  const { isDirty, isSubmitting } = form.formState;
+  const release = useDiscardGuard(isDirty);
+  const scroll = useRef<ScrollView>(null);
+  const tops = useRef<Partial<Record<SectionName, number>>>({});
+
+  async function send(draft: PlanDraft): Promise<void> {
+    try {
+      const plan = await save(bodyOf(draft));
+      release();
+      toast(t(`${mode}.done`));
+      onSaved(plan);
+    } catch (error) {
+      showFailure(form, error, DRAFT_FIELDS);
+    }
+  }
+
+  async function submit(): Promise<void> {
+    await form.handleSubmit(send)();
+    const faulty = SECTION_ORDER.find((name) => SECTIONS[name].some((field) => form.getFieldState(field).invalid));
+    if (faulty) scroll.current?.scrollTo({ y: tops.current[faulty], animated: false });
+  }
+
+  const fields: Record<SectionName, ReactNode> = {
+    what: <WhatFields published={published} />,
+    where: <WhereFields />,
+    when: <WhenFields published={published} />,
+    more: (
+      <>
+        <FormTextField
+          control={form.control}
+          name="description"
+          label={t('description.label')}
+          placeholder={t('description.placeholder')}
+          limit={PLAN_LIMITS.description}
+          multiline
+        />
+        <PhotoField upload={upload} />
+      </>
+    ),
+  };
+
+  const footer = (
+    <>
+      {online ? <FormError control={form.control} /> : <Note icon="cloud-offline-outline" label={t('offline')} />}
+      <Button label={t(`${mode}.submit`)} busy={isSubmitting} disabled={!online || upload.uploading} onPress={submit} />
+    </>
+  );
+
+  return (
+    <FormProvider {...form}>
+      <Screen title={t(`${mode}.title`)} footer={footer} scrollRef={scroll}>
+        <Note tone="accent" icon="eye-outline" label={t('visibility')} />
+        {SECTION_ORDER.map((name, index) => (
+          <View
+            key={name}
+            onLayout={({ nativeEvent }) => {
+              tops.current[name] = nativeEvent.layout.y;
+            }}
+            style={[styles.section, index > 0 && styles.ruled]}
+          >
+            <Text role="heading" variant="overline" color="secondary">
+              {t(`sections.${name}`)}
+            </Text>
+            {fields[name]}
+          </View>
+        ))}
+      </Screen>
+    </FormProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: space.lg },
+  ruled: { paddingTop: space.gutter, borderTopWidth: size.hairline, borderTopColor: colors.line },
+});
