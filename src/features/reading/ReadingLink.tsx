@@ -36,7 +36,7 @@ export function ReadingLink({ reading, detail }: { reading: ReadingSummary; deta
           {state}
         </Text>
         {!!footnote && (
-          <Text variant="caption" style={styles.footnote}>
+          <Text variant="caption" numberOfLines={2} style={styles.footnote}>
             {footnote}
           </Text>
         )}
