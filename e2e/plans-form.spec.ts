@@ -11,7 +11,7 @@ test('a plan is published and edited, and a refusal keeps what was typed', async
   const host = await newMember(server);
   const geolocation = { latitude: 38.7139, longitude: -9.1394 };
   const page = await openAs(host, '/app/discover', { geolocation, permissions: ['geolocation'] });
-  await button(page, 'Create a plan').click();
+  await page.getByLabel('Create a plan').click();
   await button(page, 'Publish').click();
   await expect(page.getByText('Give your plan a title.')).toBeInViewport();
 
@@ -57,7 +57,7 @@ test('a plan is published and edited, and a refusal keeps what was typed', async
   await expect(page.getByRole('heading', { name: 'Moonlight picnic' })).toBeVisible();
   await expect(page.getByText('Pin: 38.7139, -9.1394')).toBeVisible();
   await button(page, 'Back').click();
-  await expect(button(page, 'Create a plan')).toBeVisible();
+  await expect(button(page, /Moonlight picnic/)).toBeVisible();
   expect(await dataOf(host.get('/me/plans'))).toMatchObject([{ title: 'Moonlight picnic', spots: 4 }]);
 });
 
