@@ -1,1 +1,3 @@
-export { Onboarding as default } from '@/features/onboarding/Onboarding';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('Onboarding');

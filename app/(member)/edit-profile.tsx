@@ -1,1 +1,3 @@
-export { EditProfile as default } from '@/features/profile/EditProfile';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('EditProfile');

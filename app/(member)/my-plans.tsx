@@ -1,1 +1,3 @@
-export { MyPlansScreen as default } from '@/features/plans/MyPlansScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('MyPlansScreen');

@@ -1,1 +1,3 @@
-export { SignsScreen as default } from '@/features/signs/SignsScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('SignsScreen');

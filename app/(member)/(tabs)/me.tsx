@@ -1,1 +1,3 @@
-export { MeScreen as default } from '@/features/me/MeScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('MeScreen');

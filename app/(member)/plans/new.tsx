@@ -1,7 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { NewPlanScreen } from '@/features/plans/form/NewPlanScreen';
+import { deferred } from '@/features/shell/deferred';
+
+const NewPlanScreen = deferred('NewPlanScreen');
 
 export default function NewPlanRoute(): ReactElement {
   return <NewPlanScreen suggestion={useLocalSearchParams()} />;

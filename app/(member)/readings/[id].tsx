@@ -1,7 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { ReadingScreen } from '@/features/reading/ReadingScreen';
+import { deferred } from '@/features/shell/deferred';
+
+const ReadingScreen = deferred('ReadingScreen');
 
 export default function ReadingRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -1,1 +1,3 @@
-export { ReadingsScreen as default } from '@/features/reading/ReadingsScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('ReadingsScreen');

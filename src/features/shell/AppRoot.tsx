@@ -12,6 +12,7 @@ import { useSocketConnection } from '@/realtime/socket';
 import { colors } from '@/theme';
 import { fontFiles } from '@/theme/fontFiles';
 
+import { loadDeferredParts } from './deferred';
 import { GestureRoot } from './GestureRoot';
 
 void SplashScreen.preventAutoHideAsync();
@@ -31,7 +32,10 @@ export function AppRoot(): ReactElement | null {
 
   useEffect(() => void resumeSession(), []);
   useEffect(() => {
-    if (ready) SplashScreen.hide();
+    if (!ready) return;
+    SplashScreen.hide();
+    // A failed download shows when a screen needs it.
+    loadDeferredParts().catch(() => undefined);
   }, [ready]);
 
   if (!ready) return null;

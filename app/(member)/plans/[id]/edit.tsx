@@ -1,7 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { EditPlanScreen } from '@/features/plans/form/EditPlanScreen';
+import { deferred } from '@/features/shell/deferred';
+
+const EditPlanScreen = deferred('EditPlanScreen');
 
 export default function EditPlanRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -1,7 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { PlanScreen } from '@/features/plans/detail/PlanScreen';
+import { deferred } from '@/features/shell/deferred';
+
+const PlanScreen = deferred('PlanScreen');
 
 export default function PlanRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -1,0 +1,12 @@
+// All that isn't needed to sign in or see Discover. It is one download, because Expo moves whatever two
+// downloads share into the first one.
+export { MeScreen } from '@/features/me/MeScreen';
+export { Onboarding } from '@/features/onboarding/Onboarding';
+export { MyPlansScreen } from '@/features/plans/MyPlansScreen';
+export { PlanScreen } from '@/features/plans/detail/PlanScreen';
+export { EditPlanScreen } from '@/features/plans/form/EditPlanScreen';
+export { NewPlanScreen } from '@/features/plans/form/NewPlanScreen';
+export { EditProfile } from '@/features/profile/EditProfile';
+export { ReadingScreen } from '@/features/reading/ReadingScreen';
+export { ReadingsScreen } from '@/features/reading/ReadingsScreen';
+export { SignsScreen } from '@/features/signs/SignsScreen';
