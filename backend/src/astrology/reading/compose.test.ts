@@ -146,6 +146,7 @@ describe('tone and variety', () => {
     ['assumes a gender', anyOf(['s?he', 'him', 'his', 'hers?', '(boy|girl)friend'])],
     ['calls itself AI', /\bAI\b/],
     ['shows an empty slot or a raw id', /undefined|NaN|\bnull\b|[{}_]/],
+    ['has a straight quote', /['"]/],
     ['has stray spaces', /^\s|\s$|\s\s|\s[.,]/],
   ])('no line %s', (_, pattern) => {
     expect(linesMatching(pattern)).toEqual([]);
@@ -192,6 +193,16 @@ describe('tone and variety', () => {
       return shareSeenBefore(pages.pop(), pages.flat());
     });
     expect(average(shares)).toBeLessThan(0.3);
+  });
+
+  test('in a series, a pair’s next reading of the very same plan is nearly all new', () => {
+    const shares = inputs.slice(0, 200).map((input) => {
+      const [first, next] = [0, 1].map((earlier) =>
+        sentencesOf(pageOf(composeReading({ ...input, id: `r${earlier}`, series: { id: input.id, earlier } }), 'a')),
+      );
+      return shareSeenBefore(next, first);
+    });
+    expect(average(shares)).toBeLessThan(0.08);
   });
 
   test('another category rewrites much of the playbook', () => {

@@ -14,6 +14,8 @@ export interface Reader {
 
 export interface ReadingInput {
   id: string;
+  /** An id that all of this pair's readings share, and how many came before. With it, they avoid each other's words. */
+  series?: { id: string; earlier: number };
   voice: Voice;
   first_meeting: boolean;
   a: Reader;

@@ -1,4 +1,4 @@
-import { choose } from '../../choose';
+import { pick, type Draw } from '../pick';
 import type { Passages } from './passages/types';
 
 /** Long words, and the joints that sound like a formula when two sentences in a row turn on them. */
@@ -12,10 +12,10 @@ function echoes(passage: string, previous: string): boolean {
 }
 
 /** Picks a passage to follow `previous`, if possible one that neither opens like it nor repeats a noticeable word. */
-export function chooseAfter(previous: string, passages: Passages, seed: string): string {
+export function pickAfter(previous: string, draw: Draw, passages: Passages, place: string): string {
   for (let step = 0; step < passages.length; step++) {
-    const passage = choose(passages, seed, step);
+    const passage = pick(draw, passages, place, step);
     if (!echoes(passage, previous)) return passage;
   }
-  return choose(passages, seed);
+  return pick(draw, passages, place);
 }

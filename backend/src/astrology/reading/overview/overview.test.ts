@@ -6,7 +6,7 @@ import { withNames } from '../names';
 import type { Scene } from '../scene';
 import { sceneOf } from '../set-scene';
 import { writeDimensionText, writeOverview } from '.';
-import { chooseAfter } from './echoes';
+import { pickAfter } from './echoes';
 import { DIMENSION_PASSAGES } from './passages/dimensions';
 import { HEADLINES } from './passages/headlines';
 import { LESSONS } from './passages/lessons';
@@ -113,12 +113,14 @@ describe('the overview', () => {
 describe('a following sentence', () => {
   it('avoids the opening and the long words of the one before', () => {
     const passages = ['You amble along.', 'A crowd helps.', 'It clicks.'];
-    const chosen = ['r1', 'r2', 'r3', 'r4', 'r5'].map((seed) => chooseAfter('You like a crowd.', passages, seed));
+    const chosen = ['r1', 'r2', 'r3', 'r4', 'r5'].map((id) =>
+      pickAfter('You like a crowd.', { id }, passages, 'outlook'),
+    );
     expect(new Set(chosen)).toEqual(new Set(['It clicks.']));
   });
 
   it('is still found when every choice echoes', () => {
-    expect(chooseAfter('You like a crowd.', ['You amble along.'], 'r1')).toBe('You amble along.');
+    expect(pickAfter('You like a crowd.', { id: 'r1' }, ['You amble along.'], 'outlook')).toBe('You amble along.');
   });
 });
 

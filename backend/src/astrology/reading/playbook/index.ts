@@ -2,17 +2,17 @@ import { labelOf } from '../../../../../contract/catalog';
 import type { PlaybookSection } from '../../../../../contract/readings';
 import { fillSlots } from '../../fill';
 import type { Scene } from '../scene';
-import { rankDimensions } from '../topics';
+import { rankDimensions, topicOf } from '../topics';
 import { ACTIVITIES } from './passages/activities';
 import { COMPANY, type Company } from './passages/company';
 import { ENDINGS } from './passages/endings';
 import { FOLLOW_UPS } from './passages/follow-ups';
-import { LOWEST_SCORE } from './passages/lowest-score';
 import { MOON_NUDGES } from './passages/moon-nudges';
 import { OPENERS } from './passages/openers';
 import { PREPARATIONS } from './passages/preparations';
 import { REMEDIES } from './passages/remedies';
 import { ROLES, TWIN_ROLES } from './passages/roles';
+import { SNAGS } from './passages/snags';
 import { TALKING_MOMENTS } from './passages/talking-moments';
 import { TIMING } from './passages/timing';
 import { pickFor } from './pick';
@@ -23,9 +23,14 @@ function companyOf({ plan, first_meeting, voice }: Scene): Company {
   return `${footing}_${first_meeting ? 'first' : 'again'}`;
 }
 
-function rolesOf({ a, b, plan }: Scene): string[] {
+function rolesOf(scene: Scene): string[] {
+  const { a, b, plan } = scene;
   if (a.signs.sun === b.signs.sun) return [fillSlots(TWIN_ROLES[plan.category], { sign: labelOf(a.signs.sun) })];
-  return [a, b].map(({ name, signs }) => fillSlots(ROLES[plan.category][signs.sun], { name }));
+  // The seats take neighbouring parts, which are phrased differently, so the two sentences don't sound alike.
+  const pick = pickFor(scene);
+  return [a, b].map(({ name, signs }, seat) =>
+    fillSlots(pick(ROLES[plan.category][signs.sun], 'role', seat), { name }),
+  );
 }
 
 /** The advice that both readers get for this plan: six sections, 155 to 280 words in all. */
@@ -62,7 +67,7 @@ export function writePlaybook(scene: Scene): PlaybookSection[] {
     {
       key: 'watch',
       title: 'What to watch for',
-      text: `${pick(LOWEST_SCORE[voice][lowest], 'lowest')} ${pick(REMEDIES[category][lowest], 'remedy')}`,
+      text: `${pick(SNAGS[topicOf(lowest, voice)], 'snag')} ${pick(REMEDIES[category][lowest], 'remedy')}`,
     },
     {
       key: 'wrap',

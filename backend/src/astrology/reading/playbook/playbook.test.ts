@@ -10,12 +10,12 @@ import { ENDINGS } from './passages/endings';
 import { FOLLOW_UPS } from './passages/follow-ups';
 import { INTEREST_QUESTIONS } from './passages/interest-questions';
 import { NO_INTERESTS, OWN_LEAD_INS, SHARED_LEAD_INS } from './passages/lead-ins';
-import { LOWEST_SCORE } from './passages/lowest-score';
 import { MOON_NUDGES } from './passages/moon-nudges';
 import { OPENERS } from './passages/openers';
 import { PREPARATIONS } from './passages/preparations';
 import { REMEDIES } from './passages/remedies';
 import { ROLES, TWIN_ROLES } from './passages/roles';
+import { SNAGS } from './passages/snags';
 import { TALKING_MOMENTS } from './passages/talking-moments';
 import { TIMING } from './passages/timing';
 
@@ -79,7 +79,7 @@ describe('the playbook', () => {
   it('watches the lowest score', () => {
     forAnyScene((scene) => {
       const { text } = sectionOf({ ...scene, scores: { ...scene.scores, everyday_fit: -1 } }, 'watch');
-      expect(text).toMatch(/everyday fit/i);
+      expect(SNAGS.everyday_fit.some((snag) => text.startsWith(snag))).toBe(true);
       expect(REMEDIES[scene.plan.category].everyday_fit.some((remedy) => text.endsWith(remedy))).toBe(true);
     });
   });
@@ -128,7 +128,7 @@ describe('the passages', () => {
   it('never repeat', () => {
     const all = leaves([
       [ACTIVITIES, OPENERS, PREPARATIONS, REMEDIES, TALKING_MOMENTS, ENDINGS, TIMING, COMPANY, MOON_NUDGES, FOLLOW_UPS],
-      [LOWEST_SCORE.friendly, LOWEST_SCORE.romantic.attraction, LOWEST_SCORE.romantic.intimacy, INTEREST_QUESTIONS],
+      [SNAGS, INTEREST_QUESTIONS],
       [ROLES, TWIN_ROLES],
     ]);
     expect(all.filter((passage, index) => all.indexOf(passage) !== index)).toEqual([]);
@@ -143,7 +143,7 @@ describe('the passages', () => {
       const opener = OPENERS[category].map(({ line, note }) => `${line} ${note}`);
       return [
         ...[ACTIVITIES, PREPARATIONS, REMEDIES, TALKING_MOMENTS, ENDINGS].map((table) => table[category]),
-        ...[opener, TIMING, COMPANY, MOON_NUDGES, LOWEST_SCORE, FOLLOW_UPS],
+        ...[opener, TIMING, COMPANY, MOON_NUDGES, SNAGS, FOLLOW_UPS],
       ].reduce((sum, table) => sum + words(table), roles + extreme(talk, words(NO_INTERESTS)));
     };
     expect(total(Math.min)).toBeGreaterThanOrEqual(155);

@@ -1,9 +1,9 @@
 import type { Reason } from '../../../../../contract/readings';
 import type { Dimension } from '../../../../../contract/zodiac';
-import { aspectBetween, type Aspect } from '../../signs';
+import { aspectBetween } from '../../signs';
 import type { Reader } from '../scene';
-import { CONTACT_REASONS, TONE_OF, type ContactWording, type Tone } from './passages/entered-signs';
-import { CONTACTS, ENTERED_ASPECT_POINTS, type Contact } from './weights';
+import { CONTACT_REASONS, type ContactWording } from './passages/entered-signs';
+import { CONTACTS, ENTERED_TONE_POINTS, TONE_OF, type Contact, type Tone } from './weights';
 
 export interface ContactReason extends Reason {
   leads: boolean;
@@ -18,7 +18,7 @@ interface Direction {
 
 function directionsOf(
   { between, weight }: Contact,
-  aspectPoints: Record<Aspect, number>,
+  tonePoints: Record<Tone, number>,
   a: Reader,
   b: Reader,
 ): Direction[] {
@@ -26,8 +26,8 @@ function directionsOf(
   const from = (owner: Reader, other: Reader): Direction[] => {
     const [ownSign, otherSign] = [owner.signs[ownBody], other.signs[otherBody]];
     if (!ownSign || !otherSign) return [];
-    const aspect = aspectBetween(ownSign, otherSign);
-    return [{ names: [owner.name, other.name], tone: TONE_OF[aspect], points: aspectPoints[aspect] * weight }];
+    const tone = TONE_OF[aspectBetween(ownSign, otherSign)];
+    return [{ names: [owner.name, other.name], tone, points: tonePoints[tone] * weight }];
   };
   return ownBody === otherBody ? from(a, b) : [...from(a, b), ...from(b, a)];
 }
@@ -45,7 +45,7 @@ export function enteredReasons(key: Dimension, a: Reader, b: Reader): ContactRea
   const contacts: Record<string, Contact> = CONTACTS[key];
   const wordings: Record<string, ContactWording> = CONTACT_REASONS[key];
   return Object.entries(contacts).flatMap(([name, contact]) => {
-    const directions = directionsOf(contact, ENTERED_ASPECT_POINTS[key], a, b);
+    const directions = directionsOf(contact, ENTERED_TONE_POINTS[key], a, b);
     return reasonsFor(directions, wordings[name]).map(({ text, points }) => ({ text, points, leads: contact.leads }));
   });
 }

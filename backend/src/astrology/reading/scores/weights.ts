@@ -60,15 +60,28 @@ export const MODALITY_POINTS: Record<ModalityPair, Record<ModalityDimension, num
 /** Growth always rests on the two Suns. */
 export type EnteredDimension = Exclude<Dimension, 'growth'>;
 
-/** Points for an aspect that involves an entered sign, before the contact's weight. */
+/** Entered signs are private, so words and points follow only the tone, and every tone covers several aspects. */
+export type Tone = 'easy' | 'charged' | 'distant';
+
+export const TONE_OF: Record<Aspect, Tone> = {
+  conjunction: 'easy',
+  sextile: 'easy',
+  trine: 'easy',
+  square: 'charged',
+  opposition: 'charged',
+  semisextile: 'distant',
+  quincunx: 'distant',
+};
+
+/** Points for a contact that involves an entered sign, before the contact's weight. */
 // prettier-ignore
-export const ENTERED_ASPECT_POINTS: Pick<AspectPoints, EnteredDimension> = {
-  attraction:       { conjunction: 16, semisextile: -14, sextile:  7, square:  12, trine: 10, quincunx: -10, opposition: 22 },
-  emotional_rhythm: { conjunction: 22, semisextile:  -2, sextile: 14, square: -13, trine: 19, quincunx:  -4, opposition: -6 },
-  communication:    { conjunction: 19, semisextile: -10, sextile: 15, square:   4, trine: 12, quincunx: -13, opposition:  7 },
-  intimacy:         { conjunction: 20, semisextile: -13, sextile: 11, square:   3, trine: 16, quincunx:  -9, opposition:  7 },
-  everyday_fit:     { conjunction: 21, semisextile:  -2, sextile: 14, square: -13, trine: 18, quincunx:  -5, opposition: -4 },
-  initiative_pace:  { conjunction: 14, semisextile:  -2, sextile: 17, square: -12, trine: 21, quincunx:  -5, opposition: -8 },
+export const ENTERED_TONE_POINTS: Record<EnteredDimension, Record<Tone, number>> = {
+  attraction:       { easy: 10, charged:  17, distant: -12 },
+  emotional_rhythm: { easy: 18, charged: -11, distant:  -3 },
+  communication:    { easy: 15, charged:   5, distant: -12 },
+  intimacy:         { easy: 15, charged:   4, distant: -11 },
+  everyday_fit:     { easy: 17, charged: -11, distant:  -3 },
+  initiative_pace:  { easy: 18, charged: -11, distant:  -3 },
 };
 
 /** One person's body against the other's. Between different bodies it counts once in each direction. */

@@ -1,19 +1,18 @@
 import { labelOf } from '../../../../../contract/catalog';
 import type { Section } from '../../../../../contract/readings';
 import { DIMENSIONS } from '../../../../../contract/zodiac';
-import { choose } from '../../choose';
 import { fillSlots } from '../../fill';
 import { aspectBetween, elementOf } from '../../signs';
+import { pick } from '../pick';
 import type { Scene, Seat } from '../scene';
 import { rankDimensions, topicOf } from '../topics';
 import { writeMoodSection } from './mood';
+import { HABITS } from './passages/habits';
 import { INTENT_NEEDS } from './passages/intent';
-import { QUESTION_CLOSINGS, QUESTION_LEADS } from './passages/question-frame';
+import { QUESTION_LEADS } from './passages/question-leads';
 import { SETTING_NEEDS } from './passages/setting';
 import { STRONGEST_SCORE } from './passages/strongest';
 import { SUN_QUESTIONS } from './passages/sun-question';
-import type { Acquaintance } from './passages/types';
-import { WEAKEST_SCORE } from './passages/weakest';
 import { pickSentence } from './pick';
 import { speakerFor } from './speakers';
 
@@ -21,17 +20,14 @@ export { writeMoodSection };
 
 const SCORE_TOPICS = {
   bring: { passages: STRONGEST_SCORE, rank: 0 },
-  trip: { passages: WEAKEST_SCORE, rank: DIMENSIONS.length - 1 },
+  // The summary and the playbook have dealt with the lowest score, so this takes the next one up.
+  trip: { passages: HABITS, rank: DIMENSIONS.length - 2 },
 };
 
-function acquaintanceOf(scene: Scene): Acquaintance {
-  return scene.first_meeting ? 'first' : 'again';
-}
-
-/** One of the reader's signs, then the pair's highest or lowest score as that sign's element would meet it. */
+/** One of the reader's signs, then one of the pair's scores as that sign's element would meet it. */
 function signAndScore(scene: Scene, seat: Seat, topic: keyof typeof SCORE_TOPICS): string {
   const { passages, rank } = SCORE_TOPICS[topic];
-  const speaker = speakerFor(topic, scene[seat].signs, scene.id);
+  const speaker = speakerFor(topic, scene[seat].signs, scene);
   const dimension = rankDimensions(scene.scores)[rank];
   const onScore = [...passages[dimension].anyone, ...passages[dimension][elementOf(speaker.sign)]];
   return [
@@ -44,10 +40,11 @@ function signAndScore(scene: Scene, seat: Seat, topic: keyof typeof SCORE_TOPICS
 function need(scene: Scene, seat: Seat): string {
   const { signs, intent } = scene[seat];
   const byIntent = INTENT_NEEDS[scene.voice][intent];
-  const bySetting = SETTING_NEEDS[acquaintanceOf(scene)][scene.plan.kind === 'one_to_one' ? 'pair' : 'group'];
-  const circumstance = choose([byIntent, bySetting, bySetting], `${scene.id}:side:circumstance`);
+  const bySetting =
+    SETTING_NEEDS[scene.first_meeting ? 'first' : 'again'][scene.plan.kind === 'one_to_one' ? 'pair' : 'group'];
+  const circumstance = pick(scene, [byIntent, bySetting, bySetting], 'side:circumstance');
   return [
-    pickSentence(speakerFor('need', signs, scene.id).sentences, scene, seat, 'need'),
+    pickSentence(speakerFor('need', signs, scene).sentences, scene, seat, 'need'),
     pickSentence(circumstance, scene, seat, 'need:circumstance'),
   ].join(' ');
 }
@@ -59,7 +56,6 @@ function question(scene: Scene, seat: Seat): string {
   return [
     fillSlots(lead, { mine: labelOf(mine), theirs: labelOf(theirs) }),
     pickSentence(SUN_QUESTIONS[mine], scene, seat, 'question'),
-    pickSentence(QUESTION_CLOSINGS[acquaintanceOf(scene)], scene, seat, 'closing'),
   ].join(' ');
 }
 

@@ -1,7 +1,7 @@
-import { choose } from '../../choose';
+import { pick } from '../pick';
 import type { Scene, Seat } from '../scene';
 
 /** The two seats take neighbouring sentences of a list, so readers with equal signs still get different pages. */
 export function pickSentence(sentences: readonly string[], scene: Scene, seat: Seat, slot: string): string {
-  return choose(sentences, `${scene.id}:side:${slot}`, seat === 'a' ? 0 : 1);
+  return pick(scene, sentences, `side:${slot}`, seat === 'a' ? 0 : 1);
 }

@@ -1,6 +1,7 @@
-import { OPTIONAL_BODIES, type OptionalBody, type Sign } from '../../../../../contract/zodiac';
-import { choose } from '../../choose';
+import type { OptionalBody, Sign } from '../../../../../contract/zodiac';
 import type { Chart } from '../../signs';
+import { pick } from '../pick';
+import type { Scene } from '../scene';
 import { MARS_TRIPS } from './passages/mars';
 import { MERCURY_TRIPS } from './passages/mercury';
 import { MOON_NEEDS } from './passages/moon';
@@ -11,7 +12,7 @@ import { SUN_TRIPS } from './passages/sun-trip';
 import type { Sentences, SentencesBySign } from './passages/types';
 import { VENUS_BRINGS } from './passages/venus';
 
-export type Topic = 'bring' | 'trip' | 'need';
+type Subject = 'bring' | 'trip' | 'need';
 
 /** The one sign of the reader's that a section opens with, and what it can say. */
 export interface Speaker {
@@ -19,33 +20,31 @@ export interface Speaker {
   sentences: Sentences;
 }
 
-const SUN_PASSAGES: Record<Topic, SentencesBySign> = { bring: SUN_BRINGS, trip: SUN_TRIPS, need: SUN_NEEDS };
+const SUN_PASSAGES: Record<Subject, SentencesBySign> = { bring: SUN_BRINGS, trip: SUN_TRIPS, need: SUN_NEEDS };
 
-const ENTERED_PASSAGES: Record<OptionalBody, { topic: Topic; passages: SentencesBySign }> = {
-  rising: { topic: 'bring', passages: RISING_BRINGS },
-  venus: { topic: 'bring', passages: VENUS_BRINGS },
-  mercury: { topic: 'trip', passages: MERCURY_TRIPS },
-  mars: { topic: 'trip', passages: MARS_TRIPS },
-  moon: { topic: 'need', passages: MOON_NEEDS },
-};
+const ENTERED_PASSAGES: { body: OptionalBody; subject: Subject; passages: SentencesBySign }[] = [
+  { body: 'rising', subject: 'bring', passages: RISING_BRINGS },
+  { body: 'venus', subject: 'bring', passages: VENUS_BRINGS },
+  { body: 'mercury', subject: 'trip', passages: MERCURY_TRIPS },
+  { body: 'mars', subject: 'trip', passages: MARS_TRIPS },
+];
 
 /**
- * One sign speaks in each section, since two could contradict each other. One entered sign is sure of its section in
- * every reading; elsewhere the sun and the entered signs take turns, which keeps a regular's pages new.
+ * One sign speaks in each section, since two could contradict each other. An entered Moon always speaks, as does one
+ * of the other entered signs; elsewhere the sun and the entered signs take turns, which keeps a regular's pages new.
  */
-export function speakerFor(topic: Topic, chart: Chart, readingId: string): Speaker {
-  const sun: Speaker = { sign: chart.sun, sentences: SUN_PASSAGES[topic][chart.sun] };
-  const entered = OPTIONAL_BODIES.flatMap((body) => {
+export function speakerFor(subject: Subject, chart: Chart, scene: Scene): Speaker {
+  if (subject === 'need' && chart.moon) return { sign: chart.moon, sentences: MOON_NEEDS[chart.moon] };
+
+  const sun: Speaker = { sign: chart.sun, sentences: SUN_PASSAGES[subject][chart.sun] };
+  const entered = ENTERED_PASSAGES.flatMap(({ body, subject, passages }) => {
     const sign = chart[body];
-    const { topic, passages } = ENTERED_PASSAGES[body];
-    return sign ? [{ topic, sign, sentences: passages[sign] }] : [];
+    return sign ? [{ subject, sign, sentences: passages[sign] }] : [];
   });
-  if (entered.length === 0) return sun;
+  const candidates = entered.filter((speaker) => speaker.subject === subject);
+  if (candidates.length === 0) return sun;
 
-  const featured = choose(entered, `${readingId}:side:featured`);
-  if (featured.topic === topic) return featured;
-
-  const others = entered.filter((speaker) => speaker.topic === topic);
-  const isSunsTurn = others.length === 0 || choose([true, false], `${readingId}:side:${topic}:turn`);
-  return isSunsTurn ? sun : choose(others, `${readingId}:side:${topic}:body`);
+  const featured = pick(scene, entered, 'side:featured');
+  if (featured.subject === subject) return featured;
+  return pick(scene, [true, false], `side:${subject}:turn`) ? sun : pick(scene, candidates, `side:${subject}:body`);
 }

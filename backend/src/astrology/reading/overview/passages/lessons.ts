@@ -58,7 +58,7 @@ export const LESSONS: Record<SignPair, Passages> = {
   'leo-aquarius': ['{leo} speaks from the heart and {aquarius} for the group, each with total conviction.'],
   'leo-pisces': ['{leo} knows how to take up space, and {pisces} how to imagine being somebody else.'],
   'virgo-virgo': ['You both treat yourselves as works in progress, with rather detailed snagging lists.'],
-  'virgo-libra': ['{virgo} has learned to give the honest note, and {libra} to pick the moment for it.'],
+  'virgo-libra': ['{virgo} has learned to give honest feedback, and {libra} to pick the moment for it.'],
   'virgo-scorpio': ['When something goes wrong, {virgo} studies the method and {scorpio} studies the motive.'],
   'virgo-sagittarius': ['{virgo} files a mistake under “never again”, and {sagittarius} under “great story”.'],
   'virgo-capricorn': ['{virgo} knows how to do the job well, and {capricorn} which jobs are worth doing.'],

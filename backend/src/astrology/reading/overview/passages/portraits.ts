@@ -28,7 +28,7 @@ export const PORTRAITS: Record<SignPair, Passages> = {
     'Aries says “close enough”, a phrase that keeps Virgo awake at night.',
   ],
   'aries-libra': [
-    'Libra can see both sides, and Aries has already picked one and bought the scarf.',
+    'Libra can see both sides, and Aries has already picked one and started cheering.',
     'Aries sends the soup back, and Libra leaves the waiter feeling wonderful about it.',
   ],
   'aries-scorpio': [
@@ -105,11 +105,11 @@ export const PORTRAITS: Record<SignPair, Passages> = {
   ],
   'gemini-leo': [
     'Leo has the stage presence, and Gemini has been writing material all week.',
-    'Leo commits to the bit, and Gemini keeps handing over new props.',
+    'Leo loves to put on a show, and Gemini keeps supplying new lines.',
   ],
   'gemini-virgo': [
     'Gemini collects facts like a magpie, while Virgo follows behind with the label maker.',
-    'Gemini skimmed the article and loved it; Virgo read it and has written in.',
+    'Gemini skimmed the article and loved it; Virgo read it and found two mistakes.',
   ],
   'gemini-libra': [
     'Gemini has the gossip, and Libra has a charming way of pretending not to want it.',
@@ -188,7 +188,7 @@ export const PORTRAITS: Record<SignPair, Passages> = {
     'Leo and Scorpio are both fiercely loyal, one with speeches and one with a long memory.',
   ],
   'leo-sagittarius': [
-    'Leo tells the story magnificently, and Sagittarius was actually there, without luggage.',
+    'Leo tells the story magnificently, and Sagittarius has one from even further away.',
     'Leo makes an occasion of everything, and Sagittarius invites some people from the bus.',
   ],
   'leo-capricorn': [
@@ -297,10 +297,10 @@ export const PORTRAITS: Record<SignPair, Passages> = {
   ],
   'capricorn-aquarius': [
     'Capricorn knows how the system works, and Aquarius knows how it ought to.',
-    'Capricorn respects a tradition, and Aquarius would love to see its working.',
+    'Capricorn respects a tradition, and Aquarius would love to know the reason for it.',
   ],
   'capricorn-pisces': [
-    'Pisces has the dream, and Capricorn has looked into the planning permission.',
+    'Pisces has the dream, and Capricorn has already worked out what it would cost.',
     'Capricorn keeps an eye on the time, a concept that Pisces has heard good things about.',
   ],
   'aquarius-aquarius': [

@@ -84,7 +84,7 @@ export const ACTIVITIES: Record<Category, readonly string[]> = {
     'Plan an imaginary day out on a budget of pocket change. Take turns adding a stop.',
     'Invent a more dramatic story of how you met. Add a line each until it involves a helicopter.',
     'Show each other one photo that makes you happy. Explain what was going on just outside the frame.',
-    'Trade very small green flags, such as returning the trolley. See how many you already share.',
+    'Take turns naming tiny things that make you like a person. See how many you already share.',
   ],
   other: [
     'Each predict one thing that happens before the plan is over. The closer guess earns the title of oracle.',

@@ -10,8 +10,8 @@ export const ENDINGS: Record<Category, readonly string[]> = {
     'Give a five-minute warning before your last sip, so no story is left stranded.',
   ],
   food: [
-    'Settle up without a wrestling match, and thank whoever fed you.',
-    'Name the best mouthful of the meal while you find your coats.',
+    'Agree on the bill without a contest, and thank whoever fed you.',
+    'Name the best mouthful of the meal while you get ready to leave.',
     'Dessert is optional, and declining it is no comment on the company.',
     'Sit for five minutes after the plates go, as meals often save their best talk.',
     'Divide any leftovers with great ceremony, and let that be the finale.',

@@ -17,7 +17,7 @@ export const FOLLOW_UPS: Record<MoonPhase, Record<Voice, readonly string[]>> = {
   'waxing crescent': {
     friendly: [
       'Any next plan should be small and soon, to match the waxing crescent Moon.',
-      'A waxing crescent grows by slivers, and sending that link you mentioned counts as one.',
+      'A waxing crescent grows a little each day, so one short message afterwards is plenty.',
       'With a young crescent Moon, one friendly message the next day is about right.',
     ],
     romantic: [
@@ -42,7 +42,7 @@ export const FOLLOW_UPS: Record<MoonPhase, Record<Voice, readonly string[]>> = {
     friendly: [
       'The Moon is nearly full, so save one unfinished story in case there’s a next time.',
       'A waxing gibbous Moon likes fine-tuning, so say what you’d tweak if you did this again.',
-      'With the Moon still filling out, follow through on one thing you promised to send.',
+      'With the Moon still filling out, keep any small promise that you made along the way.',
     ],
     romantic: [
       'The Moon is almost full, and a little anticipation is worth leaving intact.',
@@ -78,7 +78,7 @@ export const FOLLOW_UPS: Record<MoonPhase, Record<Voice, readonly string[]>> = {
     friendly: [
       'The last quarter Moon is for letting go, starting with any remark you wish you’d phrased better.',
       'Offer a next time only if you mean it, as a last quarter Moon dislikes clutter.',
-      'With the Moon at last quarter, square any small debts and part with a clean slate.',
+      'With the Moon at last quarter, settle any small debts before you part.',
     ],
     romantic: [
       'A last quarter Moon likes honesty, so be kind and clear whichever way you lean.',

@@ -329,7 +329,7 @@ export const INTEREST_QUESTIONS: Record<Interest, readonly string[]> = {
     'Which right answer were you talked out of?',
     'What’s the best quiz team name you’ve heard?',
     'Which fact are you still waiting to be asked?',
-    'Which quiz subject makes you go and find the toilets?',
+    'Which quiz subject makes you want to hide?',
   ],
   puzzles: [
     'Which kind of puzzle makes you lose an hour?',

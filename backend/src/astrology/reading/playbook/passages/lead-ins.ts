@@ -5,7 +5,7 @@ export const SHARED_LEAD_INS: readonly string[] = [
   'Both profiles mention {interest}, which invites this:',
   'You’re both into {interest}, so swap answers:',
   'Since you both like {interest}, try this:',
-  'You overlap on {interest}, so each answer this:',
+  'You share an interest in {interest}, so both answer:',
   'Your common ground includes {interest}, so ask:',
 ];
 
@@ -13,7 +13,7 @@ export const SHARED_LEAD_INS: readonly string[] = [
 export const OWN_LEAD_INS: readonly string[] = [
   'Only {name} listed {interest}, so ask:',
   'Get {name} started on {interest}:',
-  'Give {name} the floor on {interest} by asking:',
+  'Let {name} tell you about {interest}:',
   'Here’s one for {name}, who likes {interest}:',
   'For a way into {interest}, ask {name}:',
   'Try {name} on the subject of {interest}:',

@@ -48,7 +48,7 @@ export const MOON_NUDGES: Record<Sign, readonly string[]> = {
     'The Moon is in Scorpio that day, so ask for the reason behind one answer.',
     'A Scorpio Moon enjoys suspense, so hold your best contribution back until last.',
     'With the Moon in Scorpio, a passing remark may be the one worth following up.',
-    'You meet under a Scorpio Moon, so whatever gets confessed stays between you.',
+    'You meet under a Scorpio Moon, which prefers one real answer to five polite ones.',
   ],
   sagittarius: [
     'The Moon is in Sagittarius that day, and some exaggeration is traditional.',
@@ -59,7 +59,7 @@ export const MOON_NUDGES: Record<Sign, readonly string[]> = {
   capricorn: [
     'The Moon is in Capricorn that day, so conduct all fun with a straight face.',
     'A Capricorn Moon likes a result, so see this one through to the end.',
-    'With the Moon in Capricorn, someone may wish to take minutes.',
+    'With the Moon in Capricorn, it is worth doing even a silly thing properly.',
     'You meet under a Capricorn Moon, when “not bad” ranks as high praise.',
   ],
   aquarius: [
@@ -70,8 +70,8 @@ export const MOON_NUDGES: Record<Sign, readonly string[]> = {
   ],
   pisces: [
     'The Moon is in Pisces that day, when a hunch outranks a careful opinion.',
-    'A Pisces Moon is vague about details, so it’s fine to drift from the brief.',
+    'A Pisces Moon is vague about details, so it’s fine to forget the rules.',
     'With the Moon in Pisces, a fanciful idea is as good as a sensible one.',
-    'You meet under a Pisces Moon, which gives imagination the casting vote.',
+    'You meet under a Pisces Moon, so let imagination settle any disagreement.',
   ],
 };

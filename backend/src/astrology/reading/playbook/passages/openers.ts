@@ -73,10 +73,7 @@ export const OPENERS: Record<Category, readonly Opener[]> = {
       'Do you like being cheered on, or left to suffer in peace?',
       'Remember the answer for when things get strenuous.',
     ),
-    opener(
-      'What’s your proudest sporting moment, however tiny?',
-      'Give an egg-and-spoon victory the same respect as a marathon.',
-    ),
+    opener('What’s your proudest sporting moment, however tiny?', 'Give a school race the same respect as a marathon.'),
     opener('What would your walk-on music be?', 'You may hum it later, when morale requires.'),
     opener(
       'Which sport do you secretly think you’d be brilliant at?',
@@ -93,10 +90,10 @@ export const OPENERS: Record<Category, readonly Opener[]> = {
       'What’s the last thing you saw that stayed with you for days?',
       'Anything counts, from an opera to an advert.',
     ),
-    opener('Which school trip do you still remember?', 'It’s fine if the answer is mostly about the coach.'),
+    opener('Which school trip do you still remember?', 'It’s fine if the answer is mostly about the bus.'),
     opener(
       'What have you pretended to understand in the name of culture?',
-      'Go first, and the bar for cleverness drops nicely.',
+      'Go first, and nobody has to sound clever after that.',
     ),
     opener(
       'If you could live inside one painting or film, which would it be?',

@@ -38,7 +38,7 @@ export const PREPARATIONS: Record<Category, readonly string[]> = {
     'Tell each other your real level, meaning the one you have this year.',
     'Check who is bringing what kit, before you both bring none.',
     'Mention any grumbling knee or shoulder now, while the session can still be adjusted.',
-    'Agree whether this is training or play, because they call for different faces.',
+    'Agree whether this is training or play, so that nobody is pushed too hard.',
     'Fill your water bottle, and pack something dry to pull on afterwards.',
     'Stick to kit you have worn before, as blisters are poor company.',
   ],
@@ -53,7 +53,7 @@ export const PREPARATIONS: Record<Category, readonly string[]> = {
   music: [
     'Pack earplugs in case it’s loud, with a spare pair to offer.',
     'Listen to a little of the music beforehand, and keep the rest as a surprise.',
-    'Check when the music really starts, which may be news to the poster.',
+    'Check when the music really starts, as it is often later than advertised.',
     'Meet outside, since finding anyone is harder once the music is going.',
     'Swap one song beforehand, with no explanation or apology attached.',
     'Say whether you like being near the sound or near the exit.',

@@ -6,7 +6,7 @@ export const REMEDIES: Record<Category, Record<Dimension, readonly string[]>> = 
   coffee: {
     attraction: [
       'Sit at the corner of the table, where coffee feels less like an interview.',
-      'Reserve judgement until the bottom of the cup, as people take longer to brew.',
+      'Wait until the cups are empty before deciding what you think of each other.',
     ],
     emotional_rhythm: [
       'If one of you goes quiet over the cup, allow a few sips before filling the gap.',
@@ -77,7 +77,7 @@ export const REMEDIES: Record<Category, Record<Dimension, readonly string[]>> = 
       'Ask for a repeat before nodding along to something the bar swallowed.',
     ],
     intimacy: [
-      'Drinks can hurry confidences, so share only what you’d tell over toast.',
+      'Drinks can hurry confidences, so share only what you would share over breakfast.',
       'If a subject makes someone study their glass, let it go.',
     ],
     growth: [
@@ -133,7 +133,7 @@ export const REMEDIES: Record<Category, Record<Dimension, readonly string[]>> = 
       'If one of you is having an off day, stop counting and just move.',
     ],
     communication: [
-      'Agree a clear word for “ease off” before you’re too puffed to explain.',
+      'Agree on a clear word for “slow down” before you’re too out of breath to explain.',
       'Hold any coaching until it’s requested, however clearly you can see the problem.',
     ],
     intimacy: [

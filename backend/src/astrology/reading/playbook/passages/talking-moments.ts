@@ -5,9 +5,9 @@ export const TALKING_MOMENTS: Record<Category, readonly string[]> = {
   coffee: [
     'One good subject lasts about a cup, so there’s no need to hurry.',
     'Get the weather discussed in the queue, and save better subjects for the table.',
-    'Coffee is nearly all conversation, so it helps to have spares.',
+    'Coffee is nearly all conversation, so it helps to have a few questions ready.',
     'The wait for a drink to cool is just long enough for a real question.',
-    'When you both reach for your cups at once, change the subject.',
+    'When one subject runs out, take a sip and try one of these.',
   ],
   food: [
     'Get the food chosen first, since nobody listens well while deciding.',
@@ -32,24 +32,24 @@ export const TALKING_MOMENTS: Record<Category, readonly string[]> = {
   ],
   sport: [
     'Talk in the warm-up and the breaks, when there’s breath to spare.',
-    'Put a question just before a hard effort, and collect the answer after it.',
+    'Ask your questions during the rests, when there is time for an answer.',
     'A water break holds exactly one good question.',
     'Nobody is eloquent at full stretch, so keep these for the cool-down.',
-    'When you need a rest and won’t admit it, ask something.',
+    'Stop for a rest whenever either of you wants one, and talk then.',
   ],
   culture: [
     'Any queue or interval is your chance to talk about something else.',
     'Give what you came to see your attention, and chat around the edges.',
     'When you run out of clever remarks, come back to each other.',
     'Some of this may call for whispers, so save the big subjects.',
-    'Once you’ve reviewed what’s in front of you, widen the programme.',
+    'Once you have discussed what you came to see, move on to each other.',
   ],
   music: [
     'Let the music have its turn, and talk in the gaps.',
     'The wait before the first note is your best time for talking.',
     'Keep these for a break, since no question improves when shouted.',
     'Between pieces there’s time for a question, even if the answer has to wait.',
-    'Step away from the sound when you want a proper conversation.',
+    'Wait for a gap in the music when you want a proper conversation.',
   ],
   games: [
     'Chat between rounds, as a question mid-turn looks like sabotage.',

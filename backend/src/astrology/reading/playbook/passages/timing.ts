@@ -62,7 +62,7 @@ export const TIMING: Record<Daypart, Record<PlanLength, readonly string[]>> = {
     medium: [
       'An afternoon with this much room in it can absorb a slow start.',
       'Take ten minutes away from screens first, and the afternoon starts to feel like time off.',
-      'Anyone who needs you that afternoon can be told to try again in a few hours.',
+      'Finish any errands first, so that you can give this a few unhurried afternoon hours.',
     ],
     long: [
       'This runs from afternoon towards evening, so bring a layer for the journey back.',
@@ -91,7 +91,7 @@ export const TIMING: Record<Daypart, Record<PlanLength, readonly string[]>> = {
     short: [
       'It’s late and it’s brief, so have your own way home settled before setting out.',
       'For a short plan this late, choose a well-lit meeting spot with people around.',
-      'Doors shut and streets look different late on, and a short plan leaves little time for getting lost.',
+      'For a short, late plan, check the route and the closing time before you leave.',
     ],
     medium: [
       'With a start this late, check what is still running when you finish.',

@@ -1,18 +1,4 @@
-import type { Aspect } from '../../../signs';
-import type { CONTACTS, EnteredDimension } from '../weights';
-
-/** Entered signs are private, so a sentence tells only the tone, and every tone covers several aspects. */
-export type Tone = 'easy' | 'charged' | 'distant';
-
-export const TONE_OF: Record<Aspect, Tone> = {
-  conjunction: 'easy',
-  sextile: 'easy',
-  trine: 'easy',
-  square: 'charged',
-  opposition: 'charged',
-  semisextile: 'distant',
-  quincunx: 'distant',
-};
+import type { CONTACTS, EnteredDimension, Tone } from '../weights';
 
 export interface ContactWording {
   /** For a body with its own kind, or a contact that has the same tone in both directions. */
@@ -25,9 +11,9 @@ export const CONTACT_REASONS: { [Key in EnteredDimension]: Record<keyof (typeof 
   attraction: {
     venusMars: {
       mutual: {
-        easy: 'Each one’s Venus gets on with the other’s Mars, so you enjoy the way you both go at things.',
+        easy: 'Each person’s Venus gets on with the other’s Mars, so you enjoy the way you both go at things.',
         charged: 'Venus and Mars strike sparks in both directions, which keeps you paying attention.',
-        distant: 'Venus and Mars are on different channels both ways, so charm may need a second try.',
+        distant: 'Each person’s Venus and the other’s Mars are on different channels, so charm may need a second try.',
       },
       oneWay: {
         easy: (venus, mars) =>
@@ -47,9 +33,9 @@ export const CONTACT_REASONS: { [Key in EnteredDimension]: Record<keyof (typeof 
     },
     risingSun: {
       mutual: {
-        easy: 'Each one’s rising sign has a manner that the other’s Sun takes to easily.',
-        charged: 'Each one’s rising sign makes an entrance that the other’s Sun can’t help noticing.',
-        distant: 'Each one’s rising sign is a little hard for the other’s Sun to read at first.',
+        easy: 'Each person’s rising sign has a manner that the other’s Sun takes to easily.',
+        charged: 'Each person’s rising sign makes an entrance that the other’s Sun can’t help noticing.',
+        distant: 'Each person’s rising sign is a little hard for the other’s Sun to read at first.',
       },
       oneWay: {
         easy: (rising, sun) => `${rising}’s rising sign has a manner that ${sun}’s Sun takes to easily.`,
@@ -68,9 +54,9 @@ export const CONTACT_REASONS: { [Key in EnteredDimension]: Record<keyof (typeof 
     },
     moonSun: {
       mutual: {
-        easy: 'Each one’s Moon can relax around the other’s Sun.',
-        charged: 'Each one’s Sun stirs up the other’s Moon, so you may both need a moment to settle.',
-        distant: 'Each one’s Moon sends signals that the other’s Sun can easily miss.',
+        easy: 'Each person’s Moon can relax around the other’s Sun.',
+        charged: 'Each person’s Sun stirs up the other’s Moon, so you may both need a moment to settle.',
+        distant: 'Each person’s Moon sends signals that the other’s Sun can easily miss.',
       },
       oneWay: {
         easy: (moon, sun) => `${moon}’s Moon can relax around ${sun}’s Sun.`,
@@ -89,9 +75,9 @@ export const CONTACT_REASONS: { [Key in EnteredDimension]: Record<keyof (typeof 
     },
     mercurySun: {
       mutual: {
-        easy: 'Each one’s Mercury puts things in a way that makes sense to the other’s Sun.',
-        charged: 'Each one’s Mercury asks the questions that get the other’s Sun talking.',
-        distant: 'Each one’s Mercury may need an example or two to reach the other’s Sun.',
+        easy: 'Each person’s Mercury puts things in a way that makes sense to the other’s Sun.',
+        charged: 'Each person’s Mercury asks the questions that get the other’s Sun talking.',
+        distant: 'Each person’s Mercury may need an example or two to reach the other’s Sun.',
       },
       oneWay: {
         easy: (mercury, sun) => `${mercury}’s Mercury puts things in a way that makes sense to ${sun}’s Sun.`,
@@ -110,9 +96,9 @@ export const CONTACT_REASONS: { [Key in EnteredDimension]: Record<keyof (typeof 
     },
     venusMoon: {
       mutual: {
-        easy: 'Each one’s Venus offers the sort of warmth that puts the other’s Moon at ease.',
-        charged: 'Each one’s Venus coaxes the other’s Moon a little way out of its shell.',
-        distant: 'Venus and Moon miss each other both ways, so you learn what reassures by asking.',
+        easy: 'Each person’s Venus offers the sort of warmth that puts the other’s Moon at ease.',
+        charged: 'Each person’s Venus coaxes the other’s Moon a little way out of its shell.',
+        distant: 'Each person’s Venus has to learn by asking what the other’s Moon finds reassuring.',
       },
       oneWay: {
         easy: (venus, moon) => `${venus}’s Venus offers the sort of warmth that puts ${moon}’s Moon at ease.`,
@@ -122,23 +108,23 @@ export const CONTACT_REASONS: { [Key in EnteredDimension]: Record<keyof (typeof 
     },
     venusSun: {
       mutual: {
-        easy: 'Each one’s Venus appreciates the other’s Sun just as it comes.',
-        charged: 'Each one’s Venus is curious about what lies behind the other’s Sun.',
-        distant: 'Each one’s Venus takes a while to get the measure of the other’s Sun.',
+        easy: 'Each person’s Venus appreciates the other’s Sun just as it comes.',
+        charged: 'Each person’s Venus is curious about what lies behind the other’s Sun.',
+        distant: 'Each person’s Venus takes a while to understand the other’s Sun.',
       },
       oneWay: {
         easy: (venus, sun) => `${venus}’s Venus appreciates ${sun}’s Sun just as it comes.`,
         charged: (venus, sun) => `${venus}’s Venus is curious about what lies behind ${sun}’s Sun.`,
-        distant: (venus, sun) => `${venus}’s Venus takes a while to get the measure of ${sun}’s Sun.`,
+        distant: (venus, sun) => `${venus}’s Venus takes a while to understand ${sun}’s Sun.`,
       },
     },
   },
   everyday_fit: {
     moonSun: {
       mutual: {
-        easy: 'The habits of each one’s Moon slot neatly into the way the other’s Sun runs a day.',
-        charged: 'Each one’s Moon likes a day arranged in a way that the other’s Sun would rearrange.',
-        distant: 'Each one’s Moon has small routines that wouldn’t occur to the other’s Sun.',
+        easy: 'The habits of each person’s Moon slot neatly into the way the other’s Sun runs a day.',
+        charged: 'Each person’s Moon likes a day arranged in a way that the other’s Sun would rearrange.',
+        distant: 'Each person’s Moon has small routines that wouldn’t occur to the other’s Sun.',
       },
       oneWay: {
         easy: (moon, sun) => `The habits of ${moon}’s Moon slot neatly into the way ${sun}’s Sun runs a day.`,
@@ -157,9 +143,9 @@ export const CONTACT_REASONS: { [Key in EnteredDimension]: Record<keyof (typeof 
     },
     marsSun: {
       mutual: {
-        easy: 'Each one’s Mars pushes in a direction that the other’s Sun already wanted to go.',
-        charged: 'Each one’s Mars can hurry the other’s Sun at just the wrong moment.',
-        distant: 'Each one’s Mars may set off before the other’s Sun has heard the starting whistle.',
+        easy: 'Each person’s Mars pushes in a direction that the other’s Sun already wanted to go.',
+        charged: 'Each person’s Mars can hurry the other’s Sun at just the wrong moment.',
+        distant: 'Each person’s Mars may set off before the other’s Sun has heard the starting whistle.',
       },
       oneWay: {
         easy: (mars, sun) => `${mars}’s Mars pushes in a direction that ${sun}’s Sun already wanted to go.`,

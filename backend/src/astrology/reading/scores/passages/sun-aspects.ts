@@ -24,7 +24,7 @@ export const SUN_ASPECT_REASONS: Record<Dimension, Record<Aspect, (suns: string)
   },
   communication: {
     conjunction: (sun) => `Two ${sun} suns start from the same assumptions, so you can skip the preamble.`,
-    semisextile: (suns) => `${suns} are adjacent signs with no line of sight, so hints can sail past.`,
+    semisextile: (suns) => `${suns} are adjacent signs that think in different ways, so hints are easily missed.`,
     sextile: (suns) => `${suns} are in sextile, the angle of people who pick up each other’s point quickly.`,
     square: (suns) => `${suns} are square, which gives you plenty to debate, and debate keeps talk alive.`,
     trine: (suns) => `${suns} are in trine, so you rarely have to explain what you meant.`,

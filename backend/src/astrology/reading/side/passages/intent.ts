@@ -20,11 +20,11 @@ export const INTENT_NEEDS: Record<Voice, Record<Intent, Sentences>> = {
     both: [
       'You have room for both friends and dates, and taking this as the friendly plan it is keeps things restful.',
       'Looking for both friends and dates can be tiring, and this plan only asks you to do one.',
-      'Friendship is half of what you came here for, and it deserves the same good shirt as the other half.',
+      'Friendship is half of what you came here for, and it deserves as much care as a date.',
       'Since you are after friends as well as dates, you can let good company count as a complete result.',
     ],
     open: [
-      'You have left your reasons for being here open, and “I fancied it” is all the explanation anyone needs.',
+      'You have left your reasons for being here open, and “I felt like it” is all the explanation anyone needs.',
       'With no fixed aim, your best guide is whether you have more energy afterwards than before.',
       'Being open to anything works best with one or two things you know you don’t want.',
       'You came without a shopping list, which leaves you free to like something you would never have written down.',
@@ -39,7 +39,7 @@ export const INTENT_NEEDS: Record<Voice, Record<Intent, Sentences>> = {
     ],
     dating: [
       'You are here to date and have said so, which spares you the work of pretending to be casual.',
-      'On a date it is easy to spend the whole time being considered and forget to do any considering.',
+      'On a date it is easy to wonder whether they like you, and forget to ask whether you like them.',
       'Wanting this to go somewhere is nothing to hide, and it still only has to go as far as the goodbye.',
       'Since dating is what you came for, notice how you feel about yourself in this company, and trust that.',
     ],
@@ -52,7 +52,7 @@ export const INTENT_NEEDS: Record<Voice, Record<Intent, Sentences>> = {
     open: [
       'You have not said what you are looking for, and “I’m finding out” is an honest answer on a date.',
       'An open mind about romance still gets to have limits, and yours need no supporting argument.',
-      'Having no set aim, you can enjoy a bit of flirting without treating it as a signature.',
+      'Having no set aim, you can enjoy a bit of flirting without promising anything.',
       'While you are keeping things open, check now and then that the pace is one you would have picked.',
     ],
   },

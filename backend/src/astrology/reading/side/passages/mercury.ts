@@ -15,7 +15,7 @@ export const MERCURY_TRIPS: SentencesBySign = {
     'Trust your Mercury in Taurus to ask what an idea is for, when some were only brought out to play.',
   ],
   gemini: [
-    'Your Mercury in Gemini changes subject without indicating, and slower traffic would appreciate a signal.',
+    'Your Mercury in Gemini changes subject without warning, and a listener may still be on the last one.',
     'With Mercury in Gemini, you get the gist so quickly that you can stop listening just before the exception.',
     'Mercury in Gemini cannot leave a pun lying there, even in the middle of somebody’s important sentence.',
     'A related fact is always to hand for your Mercury in Gemini, though “go on” is sometimes the better contribution.',
@@ -59,8 +59,8 @@ export const MERCURY_TRIPS: SentencesBySign = {
   capricorn: [
     'Your Mercury in Capricorn says “fine” as high praise, and an extra word would help with the translation.',
     'With Mercury in Capricorn, you steer a ramble towards its conclusion, though the ramble may have been the point.',
-    'Mercury in Capricorn speaks only when sure, which keeps a lot of your interesting half-thoughts off the market.',
-    'To your Mercury in Capricorn, a good moan sounds like a request for a three-step plan.',
+    'Mercury in Capricorn speaks only when sure, so people never hear many of your interesting half-formed ideas.',
+    'To your Mercury in Capricorn, a complaint sounds like a request for a three-step plan.',
   ],
   aquarius: [
     'Your Mercury in Aquarius questions the premise, even when the premise was only “nice weather we’re having”.',

@@ -36,7 +36,7 @@ export const MOOD_ADVICE: Record<Mood, SentencesByElement> = {
     ],
     water: [
       'Breathe out for longer than you breathe in, and if it feels more like a warning than butterflies, trust that.',
-      'Keep someone who loves you a message away, and give yourself leave to go home at any point.',
+      'Keep someone who loves you a message away, and remember that you can go home at any point.',
     ],
   },
   curious: {
@@ -136,7 +136,7 @@ export const MOOD_MOON_ADVICE: Record<Mood, SentencesByElement> = {
   tired: {
     fire: [
       'Your {moon} Moon may lend you a burst of energy, so leave before it is spent, or choose another day.',
-      'Even your {moon} Moon needs banking sometimes, and a shorter plan or a later date would do it.',
+      'Even your {moon} Moon runs low sometimes, and a shorter plan or another day would help.',
     ],
     earth: [
       'Your {moon} Moon recovers on food and an early night, and the plan can shrink or move to allow that.',

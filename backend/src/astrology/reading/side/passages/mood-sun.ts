@@ -68,7 +68,7 @@ export const MOOD_PORTRAITS: Record<Mood, SentencesBySign> = {
     ],
     cancer: [
       'Cancer nerves settle in the stomach and start making a persuasive case for staying home.',
-      'A nervous Cancer checks every face for weather, which is a lot of work before hello.',
+      'A nervous Cancer checks every face for signs of trouble, which is a lot of work before hello.',
     ],
     leo: [
       'Leo nerves are stage fright, and they come from caring about giving people a good time.',
@@ -191,7 +191,7 @@ export const MOOD_PORTRAITS: Record<Mood, SentencesBySign> = {
       'Sagittarius hates to miss anything, so tiredness tends to get the news of your plans last.',
     ],
     capricorn: [
-      'A tired Capricorn honours the diary regardless, as if it could take you to court.',
+      'A tired Capricorn honours the diary regardless, even when rest would do more good.',
       'Capricorn tends to file tiredness under things to deal with after the next thing.',
     ],
     aquarius: [

@@ -66,7 +66,7 @@ export const RISING_BRINGS: SentencesBySign = {
     'Aquarius rising usually wears one thing that nobody else would, which hands people their opening question.',
     'With Aquarius rising, you skip the standard first questions and start somewhere that nobody has an answer prepared for.',
     'Your Aquarius rising is friendly without crowding, and people who need a bit of room notice with gratitude.',
-    'You have Aquarius rising, so you are hard to place, and people have to meet you instead of filing you.',
+    'You have Aquarius rising, so you fit no obvious type, and people have to get to know you properly.',
   ],
   pisces: [
     'With Pisces rising, you seem like someone people have met before, and they begin several steps in.',

@@ -4,13 +4,13 @@ import type { Acquaintance, Sentences } from './types';
 export const SETTING_NEEDS: Record<Acquaintance, Record<'pair' | 'group', Sentences>> = {
   first: {
     pair: [
-      'A first meeting also takes more fuel than it appears to, which is a reason to keep the hours after it undemanding.',
-      'As you two have not met at a plan before, allow the first ten minutes to be a bit wooden.',
+      'A first meeting is more tiring than it looks, so keep the hours after it easy.',
+      'As you two have not met at a plan before, allow the first ten minutes to be a bit awkward.',
       'As with any first meeting, telling a friend where you are going leaves you one less thing to think about.',
       'Two people make a small cast, and you can step offstage for a breather whenever you want one.',
       'Remember too that a first meeting can be short and still be a success.',
       'You only have to be half of this first conversation, however responsible you feel for all of it.',
-      'Nobody fits their whole self into a first meeting, and most of your luggage can stay at home.',
+      'Nobody fits their whole self into a first meeting, so a small part is enough.',
       'Agreeing exactly where to stand also spares you that first-meeting minute of smiling at the wrong people.',
       'If you get the hello wrong, hand out when it should have been a wave, you are in the majority.',
       'Since this is a first meeting, any question you would sooner skip can wait for another day.',
@@ -28,7 +28,7 @@ export const SETTING_NEEDS: Record<Acquaintance, Record<'pair' | 'group', Senten
   },
   again: {
     pair: [
-      'Having met before, you can also retire the introductory version of yourself and wear something roomier.',
+      'Having met before, you can stop introducing yourself and simply be yourself.',
       'A repeat meeting has its own small pressure, but this one does not have to match the last.',
       'If you have forgotten something you were told last time, asking again is easier than an hour of steering round it.',
       'Whatever put you most at ease last time is worth asking for again.',

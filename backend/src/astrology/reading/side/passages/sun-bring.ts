@@ -104,7 +104,7 @@ export const SUN_BRINGS: SentencesBySign = {
   ],
   aquarius: [
     'You take people’s oddest hobbies perfectly seriously, and around an Aquarius they soon stop apologising for them.',
-    'Your Aquarius mind comes in by the side door, so even a tired subject has something new in it.',
+    'Your Aquarius mind finds an unexpected way into things, so even a tired subject has something new in it.',
     'Job titles make no impression on an Aquarius, and you talk to the boss and the cloakroom attendant in one voice.',
     'You ask “but why do we do it that way?” with Aquarius innocence, and it turns out nobody knows.',
     'An Aquarius keeps no tally of who messaged last, which makes you wonderfully light work to know.',

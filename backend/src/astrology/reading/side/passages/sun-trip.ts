@@ -9,13 +9,13 @@ export const SUN_TRIPS: SentencesBySign = {
     'A pause for thought can look like a yes to you, though five more seconds would settle the matter.',
     'When you are bored your knee announces it, and changing the subject yourself would be kinder than letting the knee speak.',
     'Your first reaction comes out at full Aries strength, though your second, a minute later, is often the one you mean.',
-    'Somebody describes a problem and you have them resigning by Friday, when all they were after was a groan of sympathy.',
+    'When somebody describes a problem you have a solution in seconds, though they may only have wanted sympathy.',
     'You are apt to propose the next thing halfway through this one, which can sound like a poor review.',
   ],
   taurus: [
     'Your first answer to any change of plan is no, even the changes that you go on to enjoy.',
     'A contented Taurus and a bored Taurus have much the same face, and your company may be longing to know which this is.',
-    'Once you have stated an opinion you tend to move in and furnish it, even if you only half held it.',
+    'Once you have stated an opinion you tend to defend it, even if you only half believed it.',
     'You can be so comfortable listening that the other person ends up rowing the whole way while you admire the bank.',
     'Feeling hurried makes you slow down on principle, where “give me two minutes” would get you the same result.',
     'You already know what you like, which can close a subject just as someone was about to show you their favourite thing.',
@@ -23,7 +23,7 @@ export const SUN_TRIPS: SentencesBySign = {
     'You sometimes reach a verdict on the whole outing because of the chair, and it is easier to change the chair.',
   ],
   gemini: [
-    'You ask a good question and think of a better one during the answer, which leaves the answer talking to itself.',
+    'You ask a good question and think of a better one during the answer, so you can miss the reply.',
     'When talk turns sincere, the Gemini joke is out before you have decided whether you wanted the exit.',
     'You can have five stories open at once, and your listener may still be worrying about the person in the first.',
     'Looking up one quick fact has a way of becoming four minutes on your phone, when a wrong guess was more fun.',
@@ -54,7 +54,7 @@ export const SUN_TRIPS: SentencesBySign = {
   ],
   virgo: [
     'You correct the small fact in the middle of someone’s big story, and the story was fine with the wrong year in it.',
-    'Virgo shows interest by suggesting improvements, which can sound like marking unless you say what you liked first.',
+    'Virgo shows interest by suggesting improvements, which can sound like criticism unless you say what you liked first.',
     'Part of you is reviewing your last sentence while the other person is saying their next, and theirs is more interesting.',
     'You meet a compliment with a list of the reasons it is inaccurate, when “thank you” covers everything.',
     'One thing going slightly wrong can take up your whole Virgo windscreen, although nine others are going well.',
@@ -75,7 +75,7 @@ export const SUN_TRIPS: SentencesBySign = {
   scorpio: [
     'You collect a great deal more than you disclose, and after a while a chat can feel like a very good interview.',
     'Scorpio looks for the meaning under a remark, and now and then you dig a long way beneath one that had none.',
-    'You set small tests without announcing them, so people can fail an exam they would happily have revised for.',
+    'You set small tests without announcing them, so people can fail without knowing that anything was asked.',
     'Your listening stare is a compliment, though it can make someone wonder what they are about to confess to.',
     'You are tempted to skip the small talk, but for many people it is the stairs down to the deep end.',
     'One careless comment can close your Scorpio shutters, and asking “how do you mean?” first would save some good acquaintances.',
@@ -103,7 +103,7 @@ export const SUN_TRIPS: SentencesBySign = {
     'You only mention a difficulty once you have solved it, which makes you easy to admire and slower to know.',
   ],
   aquarius: [
-    'You take the other side just to give it some exercise, and it helps to mention that this is what you are doing.',
+    'You argue the other side just for interest, and it helps to say that you are doing so.',
     'Asked how you feel, Aquarius supplies an interesting theory about why people feel things, and the question is still standing there.',
     'You go off a thing once everybody likes it, which is hard on someone who has just called it their favourite.',
     'You jump three steps in your head and speak from the fourth, leaving your listener on the first with the bags.',

@@ -57,7 +57,7 @@ export const VENUS_BRINGS: SentencesBySign = {
     'You have Venus in Sagittarius, so your highest form of affection is laughing until you have to stop walking.',
   ],
   capricorn: [
-    'With Venus in Capricorn, you show regard by getting your diary out, which beats any amount of “we must”.',
+    'With Venus in Capricorn, you show that you like someone by naming a real day to meet again.',
     'Your Venus in Capricorn promises slightly less than it delivers, and people notice that by the second meeting.',
     'Venus in Capricorn gives useful presents, such as the name of exactly the right person to ring.',
     'You have Venus in Capricorn, so there is an old-fashioned courtesy in how you treat another person’s time.',
