@@ -81,10 +81,10 @@ export const planStrings = defineStrings('plans', {
   },
   ask: {
     open: 'Request to join',
-    title: 'Ask {{host}} to join',
+    title: 'Ask to join',
     message: 'Message (optional)',
     placeholder: 'Say hello, and why this plan caught your eye',
-    hint: 'Only the host sees this.',
+    hint: 'Only {{host}} sees this.',
     send: 'Send request',
   },
   requests: {

@@ -27,7 +27,7 @@ export function JoinSheet({ plan, onClose }: { plan: PlanDetail; onClose: () => 
   return (
     <Sheet
       visible
-      title={t('ask.title', { host: plan.host.display_name })}
+      title={t('ask.title')}
       onClose={close}
       footer={<Button label={t('ask.send')} busy={form.formState.isSubmitting} disabled={!online} onPress={send} />}
     >
@@ -36,7 +36,7 @@ export function JoinSheet({ plan, onClose }: { plan: PlanDetail; onClose: () => 
         name="message"
         label={t('ask.message')}
         placeholder={t('ask.placeholder')}
-        hint={t('ask.hint')}
+        hint={t('ask.hint', { host: plan.host.display_name })}
         limit={PLAN_LIMITS.requestMessage}
         multiline
       />
