@@ -34,3 +34,14 @@ export function isGoing(member: Who): RawBuilder<boolean> {
 export function photoPassed(viewer: Who): RawBuilder<boolean> {
   return sql`(photos.moderation = 'approved' or photos.user_id = ${viewer})`;
 }
+
+/** An active member: not someone who has only asked, been invited or been removed. */
+export function belongsTo(member: Who, community: Who): RawBuilder<boolean> {
+  return sql`(${community} in (
+    select joined.community_id from memberships joined where joined.user_id = ${member} and joined.status = 'active'))`;
+}
+
+/** For the table `communities`, under that name. Its members keep one that is under review. */
+export function mayViewCommunity(viewer: Who): RawBuilder<boolean> {
+  return sql`(communities.moderation = 'ok' or ${belongsTo(viewer, sql`communities.id`)})`;
+}

@@ -2,6 +2,7 @@ import { appRoleScript } from './010-app-role';
 import { membersScript } from './020-members';
 import { plansScript } from './030-plans';
 import { readingsScript } from './040-readings';
+import { communitiesScript } from './045-communities';
 
 /** Run in the order of their names. A released script is never edited: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -9,4 +10,5 @@ export const MIGRATIONS: Record<string, string> = {
   '020-members': membersScript,
   '030-plans': plansScript,
   '040-readings': readingsScript,
+  '045-communities': communitiesScript,
 };

@@ -1,5 +1,6 @@
+import type { CommunityTables } from './communities';
 import type { MemberTables } from './members';
 import type { PlanTables } from './plans';
 import type { ReadingTables } from './readings';
 
-export type Tables = MemberTables & PlanTables & ReadingTables;
+export type Tables = CommunityTables & MemberTables & PlanTables & ReadingTables;
