@@ -62,6 +62,7 @@ const plan = z
 
 const readingInput = z.strictObject({
   id: z.string('The id must be text.'),
+  series: omittable(z.strictObject({ id: z.string(), earlier: z.int().min(0) })),
   voice: typedChoice(VOICES, 'The voice'),
   first_meeting: z.boolean('first_meeting must be true or false.'),
   a: reader,

@@ -78,7 +78,7 @@ describe('a one-to-one reading', () => {
     expect((await host.get(sideOf(host))).data.note).toBe('Bring the book');
   });
 
-  test('knows whether the two have met at a plan before', async () => {
+  test('knows whether the two have met at a plan before, and finds new words for them', async () => {
     const { host, guest, reading } = await writtenPair();
     server.setClock(hoursAhead(48));
     const second = await newPlan(host, { starts_at: hoursAhead(72) });
@@ -87,6 +87,7 @@ describe('a one-to-one reading', () => {
     const firstMeeting = async ({ id }) =>
       (await server.ownerSql(`select input -> 'first_meeting' as value from readings where id = '${id}'`))[0].value;
     expect([await firstMeeting(reading), await firstMeeting(again)]).toEqual([true, false]);
+    expect(again.headline + again.summary).not.toBe(reading.headline + reading.summary);
   });
 });
 

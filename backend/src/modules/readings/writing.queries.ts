@@ -26,7 +26,7 @@ export async function insertReadings(
   return rows;
 }
 
-export interface ReadingFacts extends Pick<ReadingInput, 'a' | 'b' | 'first_meeting'> {
+export interface ReadingFacts extends Pick<ReadingInput, 'a' | 'b' | 'first_meeting' | 'series'> {
   user_a: string;
   user_b: string;
   plan: ReadingInput['plan'];
@@ -45,6 +45,8 @@ export async function lockQueuedReading(db: Database, readingId: string, now: Da
   const { rows } = await sql<ReadingFacts>`
     select user_a, user_b, ${readerJson('user_a')} as a, ${readerJson('user_b')} as b,
       (select to_json(plan) from (select category, kind, starts_at, ends_at, timezone from plans where id = readings.plan_id) plan) as plan,
+      (select json_build_object('id', readings.user_a::text || readings.user_b::text, 'earlier', count(*)) from readings written
+        where (written.user_a, written.user_b, written.status) = (readings.user_a, readings.user_b, 'ready')) as series,
       not exists (
         select from plan_party one join plans earlier on earlier.id = one.plan_id
         where one.user_id = user_a and earlier.id <> readings.plan_id and earlier.status <> 'cancelled' and earlier.starts_at < ${now}
