@@ -39,6 +39,7 @@ export function BirthFields({ editor: { me, form } }: { editor: ProfileEditor })
       />
       <PlacePicker
         label={t('birth.place')}
+        hint={place.field.value ? undefined : t('birth.placeHint')}
         error={place.fieldState.error?.message}
         value={place.field.value}
         onChange={place.field.onChange}

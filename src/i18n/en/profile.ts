@@ -49,7 +49,7 @@ export const profileStrings = defineStrings('profile', {
   photos: {
     label: 'Photos',
     count: '{{count}} of {{max}}',
-    hint: 'The first is your main photo. Tap one to move or remove it.',
+    hint: 'The first is your main photo.',
     required: 'Add at least one photo.',
     add: 'Add photos',
     numbered: 'Photo {{number}}',
