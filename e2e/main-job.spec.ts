@@ -16,7 +16,7 @@ test('two new members go from sign-up to their first reading', async ({ page: ho
   await expect(host.getByText('Plan published')).toBeVisible();
 
   await signUpThroughScreens(guest, 'Ben', '1989-12-05');
-  await press(guest, /Coffee by the river/);
+  await guest.getByText('Coffee by the river').click();
   await press(guest, 'Request to join');
   await press(guest, 'Send request');
   await expect(guest.getByText('Request sent.')).toBeVisible();
@@ -29,9 +29,9 @@ test('two new members go from sign-up to their first reading', async ({ page: ho
 
   const overall = [];
   for (const page of [host, guest]) {
-    await press(page, /Cosmic Tea/);
+    await page.getByRole('link', { name: /^Cosmic Tea with/ }).click();
     overall.push(await page.getByLabel(/^Overall score \d+/).getAttribute('aria-label'));
-    await expect(page.getByRole('heading', { name: 'Your Side' })).toBeVisible();
+    await expect(page.getByRole('region', { name: 'Your Side' })).toBeVisible();
   }
   expect(overall[0]).toBe(overall[1]);
   await guestContext.close();
