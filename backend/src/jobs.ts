@@ -1,3 +1,4 @@
+import { noticeJobs } from './modules/notices/notices.jobs';
 import { photoJobs } from './modules/photos/photos.jobs';
 import { readingJobs } from './modules/readings/readings.jobs';
 import { sampleJobs } from './modules/samples/samples.jobs';
@@ -7,6 +8,7 @@ import { upkeepJobs } from './shared/upkeep.jobs';
 export const JOBS: JobHandler[] = [
   // A line for each module.
   ...upkeepJobs,
+  ...noticeJobs,
   ...photoJobs,
   ...readingJobs,
   ...sampleJobs,

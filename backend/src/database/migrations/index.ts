@@ -2,6 +2,7 @@ import { appRoleScript } from './010-app-role';
 import { membersScript } from './020-members';
 import { plansScript } from './030-plans';
 import { readingsScript } from './040-readings';
+import { noticesScript } from './050-notices';
 import { communitiesScript } from './045-communities';
 
 /** Run in the order of their names. A released script is never edited: add another. */
@@ -10,5 +11,6 @@ export const MIGRATIONS: Record<string, string> = {
   '020-members': membersScript,
   '030-plans': plansScript,
   '040-readings': readingsScript,
+  '050-notices': noticesScript,
   '045-communities': communitiesScript,
 };

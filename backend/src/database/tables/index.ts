@@ -1,6 +1,7 @@
 import type { CommunityTables } from './communities';
 import type { MemberTables } from './members';
+import type { NoticeTables } from './notices';
 import type { PlanTables } from './plans';
 import type { ReadingTables } from './readings';
 
-export type Tables = CommunityTables & MemberTables & PlanTables & ReadingTables;
+export type Tables = CommunityTables & MemberTables & NoticeTables & PlanTables & ReadingTables;

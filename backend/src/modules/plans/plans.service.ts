@@ -9,6 +9,7 @@ import { checkOwnPhoto } from '../photos/photos.service';
 import { knownPlace } from '../places/known-place';
 import { lockProfile } from '../profiles/profiles.queries';
 import { rewriteReadingsOf } from '../readings/writing.service';
+import { tellOfCancellation, tellOfChange } from './plan-notices';
 import { checkNotOver, checkTerms, statusAfterChange } from './plan-rules';
 import {
   changePlanRow,
@@ -104,6 +105,7 @@ export async function changePlan(
     }
 
     const after = await changePlanRow(ctx.db, planId, { ...change, status: statusAfterChange(wanted, ctx.now()) });
+    await tellOfChange(ctx, before, after);
     const readingFacts = ['category', 'starts_at', 'ends_at', 'timezone'] as const;
     if (readingFacts.some((fact) => after[fact] !== before[fact])) await rewriteReadingsOf(ctx, after);
   });
@@ -116,6 +118,7 @@ export async function cancelPlan(ctx: Context, hostId: string, planId: string): 
     if (plan.status === 'cancelled') return;
     checkNotOver(plan, ctx.now());
     await changePlanRow(ctx.db, planId, { status: 'cancelled' });
+    await tellOfCancellation(ctx, plan);
   });
   return showPlan(ctx, hostId, planId);
 }

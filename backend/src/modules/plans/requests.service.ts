@@ -2,6 +2,7 @@ import type { RequestState, RequestStatus } from '../../../../contract/plans';
 import { transact, type Context } from '../../shared/context';
 import { conflict, missing, notAllowed } from '../../shared/refusal';
 import { queueReadingsFor } from '../readings/writing.service';
+import { tellOfMove, tellOfRequest } from './plan-notices';
 import { checkNotOver, checkTakesGuests, statusAfterChange } from './plan-rules';
 import { changePlanRow, lockPlan, type PlanRow } from './plans.queries';
 import { lockVisiblePlan } from './plans.service';
@@ -43,6 +44,7 @@ export function askToJoin(
 
     const request = await insertRequest(ctx.db, planId, guestId, message || null);
     if (!request) throw conflict('already_requested', 'You have already asked to join this plan.');
+    await tellOfRequest(ctx, plan, guestId);
     return request;
   });
 }
@@ -86,6 +88,7 @@ export function moveRequest(ctx: Context, actorId: string, requestId: string, mo
     }
 
     await applyRequestStatus(ctx, plan, request, move.to);
+    await tellOfMove(ctx, plan, request, move.to);
     if (move.to === 'confirmed') await queueReadingsFor(ctx, plan, request.user_id);
     return { id: request.id, status: move.to };
   });

@@ -6,6 +6,7 @@ import type { ReadingInput } from '../../astrology/reading/scene';
 import { transact, type Context } from '../../shared/context';
 import type { JobKind } from '../../shared/jobs/job';
 import { tellMembers } from '../../socket/rooms';
+import { ACTOR, notify, type NoticeKind } from '../notices/notify';
 import { changeUnlockedSide, insertSides, unlockSidesOf } from './sides.queries';
 import { findWrittenReadings, insertReadings, lockQueuedReading, storeReading } from './writing.queries';
 
@@ -14,6 +15,8 @@ export const WRITE_READING: JobKind<{ id: string }> = {
   retries: READING_LIMITS.retries,
   retrySeconds: 1,
 };
+
+const READING_READY: NoticeKind = { name: 'reading_ready', topic: 'readings' };
 
 function voiceFor({ kind, category }: ReadingInput['plan']): Voice {
   return kind === 'one_to_one' && category === 'date' ? 'romantic' : 'friendly';
@@ -43,6 +46,9 @@ export function writeReading(ctx: Context, id: string): Promise<void> {
       [user_b, sides.b],
     ]);
     tellMembers(ctx, [user_a, user_b], 'reading:ready', { id });
+    const notice = { kind: READING_READY, link: `/readings/${id}`, text: `Your reading with ${ACTOR} is ready.` };
+    await notify(ctx, { ...notice, to: [user_a], actorId: user_b });
+    await notify(ctx, { ...notice, to: [user_b], actorId: user_a });
   });
 }
 

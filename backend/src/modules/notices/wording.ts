@@ -1,0 +1,16 @@
+import { sql, type RawBuilder } from 'kysely';
+
+/**
+ * Slots in a notice's text, filled each time that it is shown, so no copy outlives a review or a deletion.
+ * They are control codes, which `typedText` strips, so nothing that a member typed can pose as one.
+ */
+
+/** The actor's name. */
+export const ACTOR = '\u0001';
+/** The plan's title in quotes, or "a plan" while it is held for review. Don't start a sentence with it. */
+export const PLAN = '\u0002';
+
+/** For the table `notices`, under that name. */
+export const noticeText: RawBuilder<string> = sql`replace(replace(notices.wording,
+  chr(1), coalesce((select display_name from profiles where user_id = notices.actor_id), 'A member')),
+  chr(2), coalesce((select '“' || title || '”' from plans where id = notices.plan_id and moderation = 'ok'), 'a plan'))`;
