@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import AxeBuilder from '@axe-core/playwright';
 import sharp from 'sharp';
 
@@ -34,10 +36,11 @@ const button = (page, name) => page.getByRole('button', { name, exact: true });
 test('check 4: after a confirm, both see seven scores and their rounded mean', async ({ server, openAs }) => {
   const { host, guest } = await twoMembers(server);
   const plan = await newPlan(host);
-  const pages = [await openAs(host, '/app/readings'), await openAs(guest, '/app/readings')];
-  for (const page of pages) await expect(page.getByText('No readings yet')).toBeVisible();
+  await dataOf(guest.post(`/plans/${plan.id}/requests`));
+  const pages = [await openAs(host, `/app/plans/${plan.id}`), await openAs(guest, '/app/readings')] as const;
+  await expect(pages[1].getByText('No readings yet')).toBeVisible();
 
-  await confirmGuest(host, guest, plan.id);
+  await pages[0].getByRole('button', { name: /^Confirm/ }).click();
   const { scores } = await readingOf(host, plan.id);
 
   for (const page of pages) {
@@ -147,7 +150,7 @@ test('the share image has the headline, signs and disclaimer, and names nobody',
   await expect(card.locator('img')).toHaveCount(0);
 
   const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Save image').click()]);
-  const picture = sharp(await download.path());
+  const picture = sharp(await readFile(await download.path()));
   expect(await picture.metadata()).toMatchObject({ format: 'png', width: 1080, height: 1920 });
   // Below the headline, only the radar is this bright.
   const radar = await picture.extract({ left: 490, top: 1130, width: 100, height: 100 }).toBuffer();

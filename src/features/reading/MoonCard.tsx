@@ -1,3 +1,4 @@
+import { labelOf } from '@contract/catalog';
 import type { Sky } from '@contract/readings';
 import { MOON_PHASES, type MoonPhase } from '@contract/zodiac';
 import type { ReactElement } from 'react';
@@ -41,7 +42,7 @@ export function MoonCard({ sky }: { sky: Sky }): ReactElement {
           {t('sky.title')}
         </Text>
         <Text variant="header" color="white">
-          {t('sky.moon', { sign: t(`signs.${sky.moon_sign}`) })}
+          {t('sky.moon', { sign: labelOf(sky.moon_sign) })}
         </Text>
         <Text variant="caption" style={styles.phase}>
           {t(`sky.phases.${sky.phase}`)}

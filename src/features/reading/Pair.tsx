@@ -1,3 +1,4 @@
+import { labelOf } from '@contract/catalog';
 import type { Reading, ReadingMember } from '@contract/readings';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -24,7 +25,6 @@ export function Pair({ reading, children }: { reading: Reading; children: ReactN
 }
 
 function Reader({ member, name }: { member: ReadingMember; name: string }): ReactElement {
-  const t = useStrings(readingStrings);
   return (
     <View accessible style={styles.reader}>
       <View style={styles.halo}>
@@ -37,7 +37,7 @@ function Reader({ member, name }: { member: ReadingMember; name: string }): Reac
         {name}
       </Text>
       <Text variant="caption" center maxFontSizeMultiplier={1.3} style={styles.sign}>
-        {t(`signs.${member.sun_sign}`)}
+        {labelOf(member.sun_sign)}
       </Text>
     </View>
   );

@@ -89,18 +89,4 @@ export const readingStrings = defineStrings('reading', {
     hint: 'Get a reading with anyone here who also turns this on. Nobody sees your choice unless it’s mutual.',
     waiting: 'A reading will appear here as soon as it’s mutual.',
   },
-  signs: {
-    aries: 'Aries',
-    taurus: 'Taurus',
-    gemini: 'Gemini',
-    cancer: 'Cancer',
-    leo: 'Leo',
-    virgo: 'Virgo',
-    libra: 'Libra',
-    scorpio: 'Scorpio',
-    sagittarius: 'Sagittarius',
-    capricorn: 'Capricorn',
-    aquarius: 'Aquarius',
-    pisces: 'Pisces',
-  },
 });

@@ -1,3 +1,4 @@
+import { labelOf } from '@contract/catalog';
 import type { ReadyReading } from '@contract/readings';
 import type { Sign } from '@contract/zodiac';
 import type { ReactElement } from 'react';
@@ -43,12 +44,11 @@ export function ShareCard({ reading }: { reading: ReadyReading }): ReactElement 
 }
 
 function Sun({ sign }: { sign: Sign }): ReactElement {
-  const t = useStrings(readingStrings);
   return (
     <View style={styles.sun}>
       <SignGlyph sign={sign} size={40} color="gold" />
       <Text variant="label" color="white" allowFontScaling={false}>
-        {t(`signs.${sign}`)}
+        {labelOf(sign)}
       </Text>
     </View>
   );
