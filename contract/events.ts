@@ -1,10 +1,19 @@
+import type { ChatChange, ChatMessage, MessageAck, MessageRefusal, OutgoingMessage } from './chat';
+
 /** Socket.IO events, named `noun:verb`. */
 
 import type { NewNotice } from './notices';
 
 export interface ServerEvents {
+  /** Goes to the sender's own sockets too, after the ack. */
+  'message:new': (message: ChatMessage) => void;
+  'message:ack': (ack: MessageAck) => void;
+  'message:refused': (refusal: MessageRefusal) => void;
+  'chat:changed': (change: ChatChange) => void;
   'notice:new': (notice: NewNotice) => void;
   'reading:ready': (payload: { id: string }) => void;
 }
 
-export type ClientEvents = Record<never, never>;
+export interface ClientEvents {
+  'message:send': (message: OutgoingMessage) => void;
+}

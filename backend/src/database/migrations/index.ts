@@ -3,6 +3,7 @@ import { membersScript } from './020-members';
 import { plansScript } from './030-plans';
 import { readingsScript } from './040-readings';
 import { noticesScript } from './050-notices';
+import { chatScript } from './045-chat';
 import { communitiesScript } from './045-communities';
 
 /** Run in the order of their names. A released script is never edited: add another. */
@@ -12,5 +13,6 @@ export const MIGRATIONS: Record<string, string> = {
   '030-plans': plansScript,
   '040-readings': readingsScript,
   '050-notices': noticesScript,
+  '045-chat': chatScript,
   '045-communities': communitiesScript,
 };

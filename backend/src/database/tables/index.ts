@@ -1,7 +1,8 @@
+import type { ChatTables } from './chat';
 import type { CommunityTables } from './communities';
 import type { MemberTables } from './members';
 import type { NoticeTables } from './notices';
 import type { PlanTables } from './plans';
 import type { ReadingTables } from './readings';
 
-export type Tables = CommunityTables & MemberTables & NoticeTables & PlanTables & ReadingTables;
+export type Tables = ChatTables & CommunityTables & MemberTables & NoticeTables & PlanTables & ReadingTables;

@@ -1,0 +1,54 @@
+import { sql } from 'kysely';
+
+import type { ChatMember, MessageAck, OutgoingMessage } from '../../../../contract/chat';
+import type { Database } from '../../database/connection';
+import type { Moderation } from '../../database/tables/columns';
+import { notBlocked } from '../../database/visibility';
+import { chatMemberCard, chatsOf, takesMessages } from './chat-visibility';
+
+export interface NewMessage extends OutgoingMessage {
+  sender_id: string;
+  moderation: Moderation;
+  created_at: Date;
+}
+
+export interface SendOutcome extends Omit<MessageAck, 'id' | 'client_id'> {
+  /** Null when the message was refused. */
+  id: string | null;
+  is_repeat: boolean;
+  sender_active: boolean | null;
+  /** Null when the sender has no such chat. */
+  takes_messages: boolean | null;
+  sender: ChatMember;
+  recipients: string[];
+}
+
+/**
+ * Checks, numbers and stores a message and finds its recipients, in one statement. The update's lock on the chat
+ * makes numbers commit in order, and a failed insert takes its number back, so there are no gaps.
+ */
+export async function insertMessage(db: Database, message: NewMessage): Promise<SendOutcome> {
+  const { conversation_id, sender_id, client_id, body, moderation, created_at } = message;
+  const ackColumns = sql`id, conversation_id, seq, moderation, created_at`;
+  const { rows } = await sql<SendOutcome>`
+    with earlier as (
+      select ${ackColumns} from messages where sender_id = ${sender_id} and client_id = ${client_id}
+    ), checks as materialized (
+      select exists (select from earlier) as is_repeat,
+        (select status = 'active' from users where id = ${sender_id}) as sender_active,
+        (select ${takesMessages} from ${chatsOf(sender_id)} and chat.id = ${conversation_id}) as takes_messages
+    ), numbered as (
+      update conversations set last_seq = last_seq + 1
+      where id = ${conversation_id} and (select sender_active and takes_messages and not is_repeat from checks)
+      returning id, last_seq
+    ), stored as (
+      insert into messages (conversation_id, seq, sender_id, client_id, body, moderation, created_at)
+      select id, last_seq, ${sender_id}, ${client_id}, ${body}, ${moderation}, ${created_at} from numbered
+      returning ${ackColumns}
+    )
+    select checks.*, message.*, ${chatMemberCard(sql`null::uuid`, sender_id)} as sender,
+      to_json(array(select user_id from conversation_members
+        where conversation_id = ${conversation_id} and left_seq is null and ${notBlocked(sender_id, sql`user_id`)})) as recipients
+    from checks left join (table stored union all table earlier) message on true`.execute(db);
+  return rows[0];
+}
