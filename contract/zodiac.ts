@@ -42,6 +42,9 @@ export const DIMENSIONS = [
 ] as const;
 export type Dimension = (typeof DIMENSIONS)[number];
 
+/** Every score is this plus the points of its reasons. */
+export const STARTING_SCORE = 50;
+
 export const MOODS = ['excited', 'nervous', 'curious', 'tired'] as const;
 export type Mood = (typeof MOODS)[number];
 

@@ -5,6 +5,9 @@ test('London, 20 March 2000: both sun signs are offered, and a time settles it',
   const member = await signUp(server, { birth_date: '2000-03-20' });
   await dataOf(member.put('/me/profile', { display_name: 'Ana', username: 'ana' }));
   const page = await openAs(member);
+  await page.getByLabel('Birth place (optional)', { exact: true }).fill('Lond');
+  await press(page, 'Continue');
+  await expect(page.getByText('Choose your birth place from the list, or clear this field.')).toBeVisible();
   await choosePlace(page, 'Birth place (optional)', 'London');
   await continueTo(page, 3);
   await expect(page.getByRole('radio')).toHaveText(['Pisces', 'Aries']);

@@ -34,6 +34,13 @@ export function centreOf(cell: string): Point {
   return { lat: latitude, lng: longitude };
 }
 
+/** The middle of each quarter. A cell's own centre can be in a river, or over a border from most who live in it. */
+export function quartersOf(cell: string): Point[] {
+  const { lat, lng } = centreOf(cell);
+  const offsets = [-CELL_DEGREES / 4, CELL_DEGREES / 4];
+  return offsets.flatMap((north) => offsets.map((east) => ({ lat: lat + north, lng: lng + east })));
+}
+
 export function kmBetween(one: Point, other: Point): number {
   return distance(one.lng, one.lat, other.lng, other.lat);
 }

@@ -23,12 +23,14 @@ interface Props extends FieldProps {
   value: NamedPlace | null;
   /** Null as soon as the member types over their choice. */
   onChange: (place: ListedPlace | null) => void;
+  /** For an optional field, which must not take typed text for an empty one. */
+  onType?: (text: string) => void;
   placeholder?: string;
 }
 
 const joined = (...parts: (string | undefined)[]): string => [...new Set(parts)].filter(Boolean).join(', ');
 
-export function PlacePicker({ value, onChange, placeholder, ...field }: Props): ReactElement {
+export function PlacePicker({ value, onChange, onType, placeholder, ...field }: Props): ReactElement {
   const t = useStrings(commonStrings);
   const [typed, setTyped] = useState('');
   const wanted = value ? '' : typed.trim();
@@ -37,6 +39,7 @@ export function PlacePicker({ value, onChange, placeholder, ...field }: Props): 
 
   function type(text: string): void {
     setTyped(text);
+    onType?.(text);
     if (value) onChange(null);
   }
   function choose(place: ListedPlace): void {

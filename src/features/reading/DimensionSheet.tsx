@@ -1,5 +1,5 @@
 import type { ReadyReading, Reason } from '@contract/readings';
-import type { Dimension } from '@contract/zodiac';
+import { STARTING_SCORE, type Dimension } from '@contract/zodiac';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -18,8 +18,6 @@ import { colors, radius, size, space, type ColorName } from '@/theme';
 import { night } from './night';
 import { NightGround } from './NightGround';
 import { dimensionLabel } from './wording';
-
-const STARTING_SCORE = 50;
 
 interface Props {
   reading: ReadyReading;

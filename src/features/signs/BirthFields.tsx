@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,7 +19,12 @@ export const writtenDate = (date: string): string => dayjs(date).format('D MMMM 
 export function BirthFields({ editor: { me, form } }: { editor: ProfileEditor }): ReactElement {
   const t = useStrings(signStrings);
   const time = useController({ control: form.control, name: 'birth_time' });
-  const place = useController({ control: form.control, name: 'birth_place' });
+  const [typedPlace, setTypedPlace] = useState('');
+  const place = useController({
+    control: form.control,
+    name: 'birth_place',
+    rules: { validate: (chosen) => !!chosen || !typedPlace.trim() || t('birth.placeNotChosen') },
+  });
   return (
     <>
       <Field label={t('birth.date')} hint={t('birth.dateHint')}>
@@ -43,6 +48,7 @@ export function BirthFields({ editor: { me, form } }: { editor: ProfileEditor })
         error={place.fieldState.error?.message}
         value={place.field.value}
         onChange={place.field.onChange}
+        onType={setTypedPlace}
       />
     </>
   );

@@ -10,6 +10,7 @@ export const signStrings = defineStrings('signs', {
     time: 'Birth time (optional)',
     timeHint: 'As the clocks showed where you were born.',
     place: 'Birth place (optional)',
+    placeNotChosen: 'Choose your birth place from the list, or clear this field.',
     placeHint: 'Type the town, then choose it from the list.',
   },
   sun: {

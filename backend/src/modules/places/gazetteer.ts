@@ -12,8 +12,8 @@ export interface Gazetteer {
   byId(id: number): ListedPlace | undefined;
   /** The closest listed place, which may be a neighbourhood. */
   nearest(point: Point): ListedPlace;
-  /** The city that someone at this point would say they live in. */
-  nearestCity(point: Point): ListedPlace;
+  /** The city that someone at this point would say they live in. For several points, the largest of their cities. */
+  nearestCity(...points: Point[]): ListedPlace;
 }
 
 /** The list has no boundaries, so a city is taken to be a disc that holds its population at this density. */
@@ -31,6 +31,7 @@ function createGazetteer(index: PlaceIndex): Gazetteer {
   const tree = KDBush.from(index.tree.buffer);
   const areaOf = (row: number) => index.areas[index.areaRows[row]];
   const isTown = (row: number): boolean => !index.isNeighbourhood[row];
+  const byPopulation = (one: number, other: number): number => index.populations[other] - index.populations[one];
   const closest = ({ lat, lng }: Point, accepts?: (row: number) => boolean): number =>
     around(tree, lng, lat, 1, Infinity, accepts)[0];
 
@@ -50,7 +51,7 @@ function createGazetteer(index: PlaceIndex): Gazetteer {
       index.areaRows[row] === index.areaRows[here] && (county === 0 || [0, county].includes(index.counties[row]));
     const [largest] = around(tree, point.lng, point.lat, Infinity, MAX_CITY_RADIUS_KM, isTown)
       .filter((row) => isThisSide(row) && reachesPoint(row))
-      .sort((a, b) => index.populations[b] - index.populations[a]);
+      .sort(byPopulation);
     return largest ?? closest(point, isTown);
   }
 
@@ -61,6 +62,6 @@ function createGazetteer(index: PlaceIndex): Gazetteer {
       return index.ids[row] === id ? placeAt(row) : undefined;
     },
     nearest: (point) => placeAt(closest(point)),
-    nearestCity: (point) => placeAt(cityRow(point)),
+    nearestCity: (...points) => placeAt(points.map(cityRow).sort(byPopulation)[0]),
   };
 }

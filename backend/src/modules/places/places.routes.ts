@@ -1,5 +1,5 @@
 import { nearestPlaceQuery, placeSearchQuery } from '../../../../contract/places';
-import { centreOf } from '../../shared/cells';
+import { centreOf, quartersOf } from '../../shared/cells';
 import { route, type Route } from '../../shared/http/route';
 import { Listing } from '../../shared/paging';
 
@@ -9,6 +9,6 @@ export const placeRoutes: Route[] = [
   }),
 
   route('GET /places/nearest', { access: 'active', query: nearestPlaceQuery }, ({ ctx, query }) =>
-    ctx.places.nearestCity(centreOf(query.geohash5)),
+    ctx.places.nearestCity(...quartersOf(query.geohash5)),
   ),
 ];

@@ -10,7 +10,7 @@ import { labelOf } from '../../../../contract/catalog';
 import { suggestSigns, sunSignOf, type Birth } from '../../astrology/birth-signs';
 import { isDuplicate } from '../../database/errors';
 import { ageOn, checkBirthDate } from '../../shared/age';
-import { cellOf, centreOf } from '../../shared/cells';
+import { cellOf, quartersOf } from '../../shared/cells';
 import { transact, type Context } from '../../shared/context';
 import { DAY_SECONDS, type RateRule } from '../../shared/rate-limits';
 import { conflict, invalid, missing } from '../../shared/refusal';
@@ -71,7 +71,9 @@ export async function showMemberProfile(ctx: Context, viewer: Viewer, memberId: 
 }
 
 function locationChange(ctx: Context, { city_id, geohash5 }: ProfileBody): ProfileChange {
-  const city = city_id ? knownPlace(ctx, city_id, 'city_id') : geohash5 && ctx.places.nearestCity(centreOf(geohash5));
+  const city = city_id
+    ? knownPlace(ctx, city_id, 'city_id')
+    : geohash5 && ctx.places.nearestCity(...quartersOf(geohash5));
   if (!city) return {};
   return { city_id: city.id, city: city.name, timezone: city.timezone, geohash5: geohash5 ?? cellOf(city) };
 }

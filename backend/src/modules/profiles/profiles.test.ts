@@ -71,6 +71,12 @@ test('suggesting signs stores none of them', async () => {
   expect(await dataOf(member.get('/me'))).toMatchObject({ moon_sign: null, birth_time: null });
 });
 
+test('a cell whose centre is in the river still belongs to the city on its bank', async () => {
+  const member = await signUp(server);
+  expect((await dataOf(member.get('/places/nearest?geohash5=eycs0'))).name).toBe('Lisbon');
+  expect((await dataOf(member.put('/me/profile', { geohash5: 'eycs0' }))).city.name).toBe('Lisbon');
+});
+
 test('a typed city replaces the city, cell and zone, up to 30 times a day', async () => {
   const member = await newMember(server, { geohash5: 'eyckr' });
   expect(await dataOf(member.put('/me/profile', { city_id: CITY.tokyo }))).toMatchObject({

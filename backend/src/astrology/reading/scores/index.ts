@@ -1,11 +1,11 @@
 import type { DimensionReading, Reason, Scores } from '../../../../../contract/readings';
-import { DIMENSIONS, type Dimension } from '../../../../../contract/zodiac';
+import { DIMENSIONS, STARTING_SCORE, type Dimension } from '../../../../../contract/zodiac';
 import { nameIn } from '../names';
 import type { Reader } from '../scene';
 import { enteredReasons } from './entered-reasons';
 import { profileReasons } from './profile-reasons';
 import { sunReasons } from './sun-reasons';
-import { STARTING_SCORE, SUN_SHARE_WHEN_LED } from './weights';
+import { SUN_SHARE_WHEN_LED } from './weights';
 
 export type ScoredDimension = Omit<DimensionReading, 'text'>;
 

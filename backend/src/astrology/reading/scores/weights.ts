@@ -5,8 +5,6 @@
 import type { Body, Dimension } from '../../../../../contract/zodiac';
 import type { Aspect, ElementPair, ModalityPair } from '../../signs';
 
-export const STARTING_SCORE = 50;
-
 /** When a leading pair of entered signs is present, the reasons that come from the two Suns count this much. */
 export const SUN_SHARE_WHEN_LED = 0.5;
 
