@@ -26,7 +26,7 @@ export interface UnreadNotices {
 
 export const readThroughBody = z.object({ through: idField('The notice').optional() });
 
-const SWITCH_NAMES = [...SWITCHED_TOPICS, 'email'] as const;
+export const SWITCH_NAMES = [...SWITCHED_TOPICS, 'email'] as const;
 export type NoticeSwitch = SwitchedTopic | 'email';
 export type NoticeSwitches = Record<NoticeSwitch, boolean>;
 

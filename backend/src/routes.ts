@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { signInRoutes } from './modules/auth/auth.routes';
 import { catalogRoutes } from './modules/catalog/catalog.routes';
 import { discoverRoutes } from './modules/discover/discover.routes';
+import { noticeRoutes } from './modules/notices/notices.routes';
 import { photoRoutes } from './modules/photos/photos.routes';
 import { placeRoutes } from './modules/places/places.routes';
 import { planRoutes } from './modules/plans/plans.routes';
@@ -25,6 +26,7 @@ export const ROUTES: Route[] = [
   ...placeRoutes,
   ...profileRoutes,
   ...photoRoutes,
+  ...noticeRoutes,
   ...discoverRoutes,
   ...planRoutes,
   ...readingRoutes,

@@ -3,6 +3,7 @@ import { sql, type Selectable } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { Tables } from '../../database/tables';
 import { mayViewMember } from '../../database/visibility';
+import { inInboxOf } from './inbox.queries';
 import { noticeText } from './wording';
 
 type NoticeForMany = Omit<Selectable<Tables['notices']>, 'user_id' | 'seq' | 'read'> & { to: string[] };
@@ -35,9 +36,8 @@ export async function findOwedLetter(db: Database, memberId: string, id: string)
   const { rows } = await sql<OwedLetter>`
     select users.email as "to", notices.mail_subject as subject, ${noticeText} as text
     from notices join users on users.id = notices.user_id join profiles on profiles.user_id = notices.user_id
-    where notices.user_id = ${memberId} and notices.id = ${id} and notices.mail_subject is not null
+    where ${inInboxOf(memberId)} and notices.id = ${id} and notices.mail_subject is not null
       and users.status <> 'deletion_pending' and not profiles.is_sample
-      and (notices.actor_id is null or ${mayViewMember(memberId, sql`notices.actor_id`)})
       and not exists (select from notice_switches where user_id = ${memberId} and name = 'email' and not is_on)`.execute(
     db,
   );

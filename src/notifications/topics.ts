@@ -1,0 +1,18 @@
+import type { NoticeTopic } from '@contract/notices-limits';
+
+import type { IconName } from '@/components/Icon';
+
+interface Topic {
+  icon: IconName;
+  /** The first words of the query keys that such a notice makes stale. */
+  stale: string[];
+}
+
+export const TOPICS: Record<NoticeTopic, Topic> = {
+  plans: { icon: 'calendar', stale: ['plan', 'own-plans', 'readings'] },
+  readings: { icon: 'sparkles', stale: [] },
+  messages: { icon: 'chatbubble', stale: [] },
+  connections: { icon: 'person-add', stale: [] },
+  communities: { icon: 'people', stale: [] },
+  account: { icon: 'shield-checkmark', stale: ['me'] },
+};
