@@ -1,3 +1,4 @@
+import DataLoader from 'dataloader';
 import { sql } from 'kysely';
 
 import { SIGN_IN_CODE } from '../../../../contract/limits';
@@ -15,12 +16,32 @@ export interface SessionRow {
   token_hash: string;
 }
 
-export async function findSession(db: Database, tokenHash: string): Promise<SessionRow | undefined> {
+async function findSessions(db: Database, tokenHashes: readonly string[]): Promise<(SessionRow | undefined)[]> {
   const { rows } = await sql<SessionRow>`
     select users.id, email, status, profile_complete, geohash5, timezone, token_hash
     from sessions join users on users.id = sessions.user_id join profiles on profiles.user_id = users.id
-    where token_hash = ${tokenHash}`.execute(db);
-  return rows[0];
+    where token_hash = any((select ${tokenHashes}::text[])::text[])`.execute(db);
+  const byHash = new Map(rows.map((row) => [row.token_hash, row]));
+  return tokenHashes.map((hash) => byHash.get(hash));
+}
+
+const sessionLoaders = new WeakMap<Database, DataLoader<string, SessionRow | undefined>>();
+
+/**
+ * Calls that arrive together share one query. Nothing is cached, so a revoked token stops at once on every node.
+ * The list is behind a subquery so that PostgreSQL keeps one plan for every length of it.
+ */
+export function findSession(db: Database, tokenHash: string): Promise<SessionRow | undefined> {
+  if (!sessionLoaders.has(db)) {
+    sessionLoaders.set(
+      db,
+      new DataLoader((hashes) => findSessions(db, hashes), {
+        cache: false,
+        batchScheduleFn: (run) => setImmediate(run),
+      }),
+    );
+  }
+  return sessionLoaders.get(db)!.load(tokenHash);
 }
 
 export async function insertSession(db: Database, userId: string, tokenHash: string): Promise<void> {
