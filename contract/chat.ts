@@ -87,7 +87,7 @@ export interface ChatSummary {
   member: ChatMember | null;
   last_message: MessagePreview | null;
   unread_count: number;
-  /** The last message's time, or else when the reader joined. The list is ordered by it. */
+  /** The last message's time, or when the reader joined if that is later. The list is ordered by it. */
   updated_at: string;
 }
 

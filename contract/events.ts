@@ -1,7 +1,6 @@
-import type { ChatChange, ChatMessage, MessageAck, MessageRefusal, OutgoingMessage } from './chat';
-
 /** Socket.IO events, named `noun:verb`. */
 
+import type { ChatChange, ChatMessage, MessageAck, MessageRefusal, OutgoingMessage } from './chat';
 import type { NewNotice } from './notices';
 
 export interface ServerEvents {

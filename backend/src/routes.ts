@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 
 import { signInRoutes } from './modules/auth/auth.routes';
 import { catalogRoutes } from './modules/catalog/catalog.routes';
+import { chatRoutes } from './modules/chat/chat.routes';
 import { discoverRoutes } from './modules/discover/discover.routes';
 import { noticeRoutes } from './modules/notices/notices.routes';
 import { photoRoutes } from './modules/photos/photos.routes';
@@ -29,5 +30,6 @@ export const ROUTES: Route[] = [
   ...noticeRoutes,
   ...discoverRoutes,
   ...planRoutes,
+  ...chatRoutes,
   ...readingRoutes,
 ];

@@ -1,6 +1,7 @@
 import { admit } from '../modules/auth/viewer';
 import type { Context } from '../shared/context';
 import { asRefusal } from '../shared/http/render-failure';
+import { takeMessages } from './messages';
 import { memberRoom, sessionRoom } from './rooms';
 
 export function acceptSockets(ctx: Context): void {
@@ -18,5 +19,6 @@ export function acceptSockets(ctx: Context): void {
   ctx.io.on('connection', (socket) => {
     const { viewer } = socket.data;
     void socket.join([memberRoom(viewer.id), sessionRoom(viewer.token_hash)]);
+    takeMessages(ctx, socket);
   });
 }

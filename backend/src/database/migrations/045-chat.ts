@@ -31,7 +31,7 @@ export const chatScript = /* sql */ `
     body varchar(2000) not null,
     moderation text not null default 'ok' check (moderation in ('ok', 'flagged', 'hidden')),
     created_at timestamptz(3) not null,
-    unique (conversation_id, seq) include (sender_id, moderation, created_at),
+    unique (conversation_id, seq) include (sender_id, moderation),
     unique (sender_id, client_id)
   );
 

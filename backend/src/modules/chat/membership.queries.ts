@@ -57,6 +57,13 @@ export async function vacateSeats(db: Database, { type, id }: ChatRef, memberId?
   return rows;
 }
 
+export async function hasVacatedSeat(db: Database, { type, id }: ChatRef): Promise<boolean> {
+  const { rows } = await sql`
+    select from conversations chat join conversation_members seat on seat.conversation_id = chat.id
+    where ${sql.ref(REF_COLUMN[type])} = ${id} and seat.left_seq is not null limit 1`.execute(db);
+  return rows.length > 0;
+}
+
 export async function deleteConversation(db: Database, { type, id }: ChatRef): Promise<void> {
   await db.deleteFrom('conversations').where(REF_COLUMN[type], '=', id).execute();
 }

@@ -5,6 +5,7 @@ import type { Context } from '../../shared/context';
 import { tellMembers } from '../../socket/rooms';
 import {
   deleteConversation,
+  hasVacatedSeat,
   takeSeat,
   upsertConversation,
   vacateSeats,
@@ -40,6 +41,10 @@ export async function addToChat(
 
 export async function removeFromChat(ctx: Context, chat: ChatRef, memberId: string): Promise<void> {
   announceChange(ctx, await vacateSeats(ctx.db, chat, memberId), 'left');
+}
+
+export function hasFormerMembers(ctx: Context, chat: ChatRef): Promise<boolean> {
+  return hasVacatedSeat(ctx.db, chat);
 }
 
 /** Takes everyone out. The messages are kept, so that they can still be reported. */

@@ -6,6 +6,7 @@ import type { Database } from '../../database/connection';
 import type { Tables } from '../../database/tables';
 import { isGoing, mayViewMember, mayViewPlan, photoPassed } from '../../database/visibility';
 import type { InstantAndId } from '../../shared/paging';
+import { chatIdFor } from '../chat/membership.queries';
 import { photoJson } from '../photos/photos.queries';
 import { memberCard } from '../profiles/member-card';
 import { planSummaryColumns } from './plan-summary';
@@ -51,7 +52,7 @@ export function changePlanRow(db: Database, planId: string, change: Updateable<T
 }
 
 type PlanDetailRow = PlanDetail & {
-  for_party: Pick<PlanDetail, 'place_name' | 'lat' | 'lng' | 'reading_opt_in'> | null;
+  for_party: Pick<PlanDetail, 'place_name' | 'lat' | 'lng' | 'reading_opt_in' | 'conversation_id'> | null;
   for_host: Pick<PlanDetail, 'requests'> | null;
 };
 
@@ -68,7 +69,8 @@ export async function findPlanDetail(
       (select ${photoJson} from photos where photos.id = plans.photo_id and ${photoPassed(viewerId)}) as photo,
       (select coalesce(json_agg(${guestCard} order by guest.updated_at, guest.id), '[]') from ${visibleGuests}
         and guest.status = 'confirmed' and (plans.kind <> 'one_to_one' or ${isGoing(viewerId)})) as attendees,
-      (select json_build_object('place_name', plans.place_name, 'lat', plans.lat, 'lng', plans.lng, 'reading_opt_in', party.reading_opt_in)
+      (select json_build_object('place_name', plans.place_name, 'lat', plans.lat, 'lng', plans.lng, 'reading_opt_in', party.reading_opt_in,
+          'conversation_id', ${chatIdFor(viewerId, 'plan', sql`plans.id`)})
         from plan_party party where party.plan_id = plans.id and party.user_id = ${viewerId}) as for_party,
       case when plans.host_id = ${viewerId} then (
         select json_build_object('requests', coalesce(json_agg(

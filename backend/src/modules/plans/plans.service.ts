@@ -5,6 +5,7 @@ import { cellOf } from '../../shared/cells';
 import { transact, type Context } from '../../shared/context';
 import { instantAndId, pageOf, readCursor, type Listing } from '../../shared/paging';
 import { conflict, invalid, missing, notAllowed } from '../../shared/refusal';
+import { addToChat } from '../chat/membership.service';
 import { checkOwnPhoto } from '../photos/photos.service';
 import { knownPlace } from '../places/known-place';
 import { lockProfile } from '../profiles/profiles.queries';
@@ -70,7 +71,11 @@ export async function publishPlan(ctx: Context, hostId: string, body: NewPlanBod
     const plan = { ...fields, ...area, ...resolveSchedule(body, area.timezone, ctx.now()), host_id: hostId };
     if (body.photo_id) await checkOwnPhoto(ctx, hostId, body.photo_id, 'plan');
     const twin = !body.client_id && (await findTwinPlan(ctx.db, plan));
-    return twin || (await insertPlan(ctx.db, plan)).id;
+    if (twin) return twin;
+
+    const { id } = await insertPlan(ctx.db, plan);
+    await addToChat(ctx, { type: 'plan', id }, hostId);
+    return id;
   });
   return showPlan(ctx, hostId, planId);
 }

@@ -1,6 +1,7 @@
 import type { RequestState, RequestStatus } from '../../../../contract/plans';
 import { transact, type Context } from '../../shared/context';
 import { conflict, missing, notAllowed } from '../../shared/refusal';
+import { addToChat, hasFormerMembers, removeFromChat } from '../chat/membership.service';
 import { queueReadingsFor } from '../readings/writing.service';
 import { tellOfMove, tellOfRequest } from './plan-notices';
 import { checkNotOver, checkTakesGuests, statusAfterChange } from './plan-rules';
@@ -49,7 +50,15 @@ export function askToJoin(
   });
 }
 
-/** Keeps the plan's count and status in step with its requests. The plan must be locked. */
+async function updatePlanChat(ctx: Context, plan: PlanRow, request: RequestRow, status: RequestStatus): Promise<void> {
+  const chat = { type: 'plan', id: plan.id } as const;
+  if (status === 'confirmed') {
+    const replacesGuest = plan.kind === 'one_to_one' && (await hasFormerMembers(ctx, chat));
+    await addToChat(ctx, chat, request.user_id, { withHistory: !replacesGuest });
+  } else if (request.status === 'confirmed') await removeFromChat(ctx, chat, request.user_id);
+}
+
+/** Keeps the plan's count, status and chat in step with its requests. The plan must be locked. */
 export async function applyRequestStatus(
   ctx: Context,
   plan: PlanRow,
@@ -63,6 +72,7 @@ export async function applyRequestStatus(
     confirmed_count,
     status: statusAfterChange({ ...plan, confirmed_count }, ctx.now()),
   });
+  await updatePlanChat(ctx, plan, request, status);
 }
 
 export function moveRequest(ctx: Context, actorId: string, requestId: string, move: Move): Promise<RequestState> {
