@@ -1,5 +1,5 @@
 export const chatScript = /* sql */ `
-  -- The scripts that make communities and connections add those two foreign keys, with "on delete cascade".
+  -- The scripts that make communities and connections add those two foreign keys.
   create table conversations (
     id uuid primary key default gen_random_uuid(),
     type text not null check (type in ('plan', 'community', 'direct')),

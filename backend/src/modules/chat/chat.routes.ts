@@ -1,7 +1,7 @@
 import { markReadBody, messagesQuery } from '../../../../contract/chat';
 import { pageQuery } from '../../../../contract/fields';
 import { route, type Route } from '../../shared/http/route';
-import { listChats, listMessages, markChatRead, showChat, unreadTotal } from './chat.service';
+import { listChats, markChatRead, readHistory, showChat, unreadTotal } from './chat.service';
 
 export const chatRoutes: Route[] = [
   route('GET /conversations', { access: 'active', query: pageQuery }, ({ ctx, viewer, query }) =>
@@ -14,7 +14,7 @@ export const chatRoutes: Route[] = [
   route(
     'GET /conversations/:id/messages',
     { access: 'active', query: messagesQuery },
-    ({ ctx, viewer, params, query }) => listMessages(ctx, viewer.id, params.id, query),
+    ({ ctx, viewer, params, query }) => readHistory(ctx, viewer.id, params.id, query),
   ),
   route('POST /conversations/:id/read', { access: 'active', body: markReadBody }, ({ ctx, viewer, params, body }) =>
     markChatRead(ctx, viewer.id, params.id, body.seq),

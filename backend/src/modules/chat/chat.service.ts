@@ -43,7 +43,7 @@ export async function markChatRead(ctx: Context, viewerId: string, chatId: strin
   return unreadTotal(ctx, viewerId);
 }
 
-export async function listMessages(
+export async function readHistory(
   ctx: Context,
   viewerId: string,
   chatId: string,

@@ -30,6 +30,8 @@ export interface SendOutcome extends Omit<MessageAck, 'id' | 'client_id'> {
 export async function insertMessage(db: Database, message: NewMessage): Promise<SendOutcome> {
   const { conversation_id, sender_id, client_id, body, moderation, created_at } = message;
   const ackColumns = sql`id, conversation_id, seq, moderation, created_at`;
+  // Someone in a block with a plan's host has lost its chat, whoever is writing.
+  const host = sql`(select host_id from plans join numbered on numbered.plan_id = plans.id)`;
   const { rows } = await sql<SendOutcome>`
     with earlier as (
       select ${ackColumns} from messages where sender_id = ${sender_id} and client_id = ${client_id}
@@ -40,7 +42,7 @@ export async function insertMessage(db: Database, message: NewMessage): Promise<
     ), numbered as (
       update conversations set last_seq = last_seq + 1
       where id = ${conversation_id} and (select sender_active and takes_messages and not is_repeat from checks)
-      returning id, last_seq
+      returning id, last_seq, plan_id
     ), stored as (
       insert into messages (conversation_id, seq, sender_id, client_id, body, moderation, created_at)
       select id, last_seq, ${sender_id}, ${client_id}, ${body}, ${moderation}, ${created_at} from numbered
@@ -48,7 +50,8 @@ export async function insertMessage(db: Database, message: NewMessage): Promise<
     )
     select checks.*, message.*, ${chatMemberCard(sql`null::uuid`, sender_id)} as sender,
       to_json(array(select user_id from conversation_members
-        where conversation_id = ${conversation_id} and left_seq is null and ${notBlocked(sender_id, sql`user_id`)})) as recipients
+        where conversation_id = ${conversation_id} and left_seq is null
+          and ${notBlocked(sender_id, sql`user_id`)} and ${notBlocked(host, sql`user_id`)})) as recipients
     from checks left join (table stored union all table earlier) message on true`.execute(db);
   return rows[0];
 }

@@ -22,7 +22,8 @@ describe('delivery', () => {
     expect(await sender.bodies()).toEqual(['Olá\nat 7?']);
     expect(await stranger.bodies()).toEqual([]);
     expect(reader.heard[0]).toMatchObject({ ...ack, sender: { id: host.id, display_name: 'Hana' } });
-    expect(await dataOf(guests[0].get(`/conversations/${chatId}/messages`))).toEqual(reader.heard);
+    const stored = await dataOf(guests[0].get(`/conversations/${chatId}/messages`));
+    expect(stored).toEqual([{ ...reader.heard[0], sender: expect.objectContaining({ id: host.id }) }]);
   });
 
   test('a resend after a lost ack and a restart gets the first ack', async () => {
