@@ -32,7 +32,7 @@ export interface ChatMember extends Omit<MemberCard, 'id'> {
   id: string | null;
 }
 
-export interface ChatMessage {
+export interface SentMessage {
   id: string;
   conversation_id: string;
   client_id: string;
@@ -46,7 +46,7 @@ export interface ChatMessage {
 }
 
 /** A repeat of a `client_id` gets the first one's ack, and no second `message:new`. */
-export type MessageAck = Omit<ChatMessage, 'sender' | 'body'>;
+export type MessageAck = Omit<SentMessage, 'sender' | 'body'>;
 
 export interface MessageRefusal {
   /** As it was sent, or null if the payload had none. */
@@ -62,7 +62,7 @@ export interface MessageRefusal {
  * Rows are always oldest first. Without `after_seq` they are the newest 30, and `next` leads to older ones.
  * With it they are the first 30 after it, and `next` leads to newer ones.
  */
-export interface MessagePage extends Page<ChatMessage> {
+export interface MessagePage extends Page<SentMessage> {
   /**
    * From the page's start up to this number nothing is missing: a number that is absent is hidden from this reader.
    * When a `message:new` is more than 1 past the highest number known to be whole, fetch with that as `after_seq`.
@@ -70,7 +70,7 @@ export interface MessagePage extends Page<ChatMessage> {
   through_seq: number;
 }
 
-export interface MessagePreview extends Pick<ChatMessage, 'seq' | 'body' | 'created_at' | 'moderation'> {
+export interface MessagePreview extends Pick<SentMessage, 'seq' | 'body' | 'created_at' | 'moderation'> {
   sender: Pick<ChatMember, 'id' | 'display_name'>;
 }
 

@@ -1,11 +1,11 @@
 /** Socket.IO events, named `noun:verb`. */
 
-import type { ChatChange, ChatMessage, MessageAck, MessageRefusal, OutgoingMessage } from './chat';
+import type { ChatChange, SentMessage, MessageAck, MessageRefusal, OutgoingMessage } from './chat';
 import type { NewNotice } from './notices';
 
 export interface ServerEvents {
   /** Goes to the sender's own sockets too, after the ack. */
-  'message:new': (message: ChatMessage) => void;
+  'message:new': (message: SentMessage) => void;
   'message:ack': (ack: MessageAck) => void;
   'message:refused': (refusal: MessageRefusal) => void;
   'chat:changed': (change: ChatChange) => void;

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Socket } from 'socket.io-client';
 
-import type { ChatMessage, MessageAck, MessageRefusal } from '../../../contract/chat';
+import type { SentMessage, MessageAck, MessageRefusal } from '../../../contract/chat';
 import { dataOf, type ApiCaller } from './client';
 import { confirmGuest, newMember, newPlan } from './scenes';
 
@@ -29,7 +29,7 @@ export function say(
 /** A connected member, with every `message:new` that has reached them. */
 export async function listen(member: ApiCaller) {
   const socket = await member.connect();
-  const heard: ChatMessage[] = [];
+  const heard: SentMessage[] = [];
   socket.on('message:new', (message) => heard.push(message));
   return {
     socket,
@@ -56,6 +56,6 @@ export async function planChat(server: { url: string }, guestCount = 1) {
 }
 
 export async function threadOf(member: ApiCaller, chatId: string, query = ''): Promise<string[]> {
-  const messages: ChatMessage[] = await dataOf(member.get(`/conversations/${chatId}/messages${query}`));
+  const messages: SentMessage[] = await dataOf(member.get(`/conversations/${chatId}/messages${query}`));
   return messages.map((message) => message.body);
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { ChatDetail, ChatMessage, ChatSummary, MessagePage, UnreadTotal } from '../../../../contract/chat';
+import type { ChatDetail, SentMessage, ChatSummary, MessagePage, UnreadTotal } from '../../../../contract/chat';
 import { CHAT_LIMITS } from '../../../../contract/chat-limits';
 import type { Context } from '../../shared/context';
 import { instantAndId, pageOf, readCursor, type Listing } from '../../shared/paging';
@@ -48,7 +48,7 @@ export async function readHistory(
   viewerId: string,
   chatId: string,
   { cursor, after_seq }: { cursor?: string; after_seq?: number },
-): Promise<Listing<ChatMessage> & MessagePage> {
+): Promise<Listing<SentMessage> & MessagePage> {
   const start: HistoryStart =
     readCursor(cursor, historyStart) ?? (after_seq === undefined ? ['before', HIGHEST_SEQ] : ['after', after_seq]);
   const history = await findHistory(ctx.db, viewerId, chatId, start);
@@ -56,7 +56,7 @@ export async function readHistory(
 
   const senders = new Map(history.senders);
   const messages = history.messages.map(
-    ({ id, client_id, seq, sender_id, body, created_at, moderation }): ChatMessage => {
+    ({ id, client_id, seq, sender_id, body, created_at, moderation }): SentMessage => {
       return {
         id,
         conversation_id: chatId,

@@ -1,6 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 
-import type { ChatMember, ChatMessage } from '../../../../contract/chat';
+import type { ChatMember, SentMessage } from '../../../../contract/chat';
 import { CHAT_LIMITS } from '../../../../contract/chat-limits';
 import type { Database } from '../../database/connection';
 import { chatMemberCard, chatsOf, mayReadMessage } from './chat-visibility';
@@ -11,7 +11,7 @@ export type HistoryStart = ['before' | 'after', number];
 export interface HistoryRow {
   last_seq: number;
   /** Nearest to the start first, and one more than a page if there are more. */
-  messages: (Omit<ChatMessage, 'conversation_id' | 'sender'> & { sender_id: string | null })[];
+  messages: (Omit<SentMessage, 'conversation_id' | 'sender'> & { sender_id: string | null })[];
   /** One card for each sender, however much they wrote. */
   senders: [string | null, ChatMember][];
 }

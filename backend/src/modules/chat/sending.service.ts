@@ -1,4 +1,4 @@
-import type { ChatMessage, MessageAck, OutgoingMessage } from '../../../../contract/chat';
+import type { SentMessage, MessageAck, OutgoingMessage } from '../../../../contract/chat';
 import { isDuplicate } from '../../database/errors';
 import type { Moderation } from '../../database/tables/columns';
 import type { Context } from '../../shared/context';
@@ -8,7 +8,7 @@ import { insertMessage, type NewMessage, type SendOutcome } from './sending.quer
 
 export interface StoredMessage {
   ack: MessageAck;
-  message: ChatMessage;
+  message: SentMessage;
   /** Empty for a repeat. */
   recipients: string[];
 }
