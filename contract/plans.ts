@@ -104,6 +104,8 @@ export interface OwnPlan extends PlanSummary {
 export interface PlanDetail extends PlanSummary {
   description: string;
   community_id: string | null;
+  /** Only those who have `joined` it can ask for a spot. */
+  community: { id: string; name: string; joined: boolean } | null;
   place_id: number;
   photo: Photo | null;
   /** Confirmed guests. A one-to-one plan names its guest only to the two people in it. */

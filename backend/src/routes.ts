@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { signInRoutes } from './modules/auth/auth.routes';
 import { catalogRoutes } from './modules/catalog/catalog.routes';
 import { chatRoutes } from './modules/chat/chat.routes';
+import { communityRoutes } from './modules/communities/communities.routes';
 import { discoverRoutes } from './modules/discover/discover.routes';
 import { noticeRoutes } from './modules/notices/notices.routes';
 import { photoRoutes } from './modules/photos/photos.routes';
@@ -31,5 +32,6 @@ export const ROUTES: Route[] = [
   ...discoverRoutes,
   ...planRoutes,
   ...chatRoutes,
+  ...communityRoutes,
   ...readingRoutes,
 ];

@@ -8,10 +8,14 @@ import { sql, type RawBuilder } from 'kysely';
 /** An id, or a column that holds one. */
 export type Who = string | RawBuilder<unknown>;
 
+/** A query for everyone whom the viewer has blocked or been blocked by. */
+export function blockedWith(viewer: Who): RawBuilder<string> {
+  return sql`select blocked_id from blocks where blocker_id = ${viewer}
+    union all select blocker_id from blocks where blocked_id = ${viewer}`;
+}
+
 export function notBlocked(viewer: Who, other: Who): RawBuilder<boolean> {
-  return sql`${other} not in (
-    select blocked_id from blocks where blocker_id = ${viewer}
-    union all select blocker_id from blocks where blocked_id = ${viewer})`;
+  return sql`${other} not in (${blockedWith(viewer)})`;
 }
 
 export function mayViewMember(viewer: Who, other: Who): RawBuilder<boolean> {
@@ -20,9 +24,15 @@ export function mayViewMember(viewer: Who, other: Who): RawBuilder<boolean> {
     (select seen.listed from users seen where seen.id = ${other}) and ${notBlocked(viewer, other)}))`;
 }
 
-/** For the table `plans`, under that name. Those who are going keep a plan that is under review. */
+/**
+ * For the table `plans`, under that name. A community's plans are for its members, unless anyone may join it.
+ * Those who are going keep a plan that is under review.
+ */
 export function mayViewPlan(viewer: Who): RawBuilder<boolean> {
-  return sql`(${mayViewMember(viewer, sql`plans.host_id`)} and (plans.moderation = 'ok' or ${isGoing(viewer)}))`;
+  const inAudience = sql`(plans.kind <> 'community' or ${belongsTo(viewer, sql`plans.community_id`)}
+    or (select home.join_mode = 'open' and home.moderation = 'ok' from communities home where home.id = plans.community_id))`;
+  return sql`(${mayViewMember(viewer, sql`plans.host_id`)}
+    and ((plans.moderation = 'ok' and ${inAudience}) or ${isGoing(viewer)}))`;
 }
 
 /** For the table `plans`, under that name. */

@@ -4,7 +4,7 @@ import { plansScript } from './030-plans';
 import { readingsScript } from './040-readings';
 import { noticesScript } from './050-notices';
 import { chatScript } from './045-chat';
-import { communitiesScript } from './045-communities';
+import { communitiesScript } from './055-communities';
 
 /** Run in the order of their names. A released script is never edited: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -14,5 +14,5 @@ export const MIGRATIONS: Record<string, string> = {
   '040-readings': readingsScript,
   '050-notices': noticesScript,
   '045-chat': chatScript,
-  '045-communities': communitiesScript,
+  '055-communities': communitiesScript,
 };

@@ -18,6 +18,7 @@ export interface CommunityTables {
     cover_id: string | null;
     member_count: Generated<number>;
     moderation: Generated<Moderation>;
+    is_sample: Generated<boolean>;
     created_at: DefaultedInstant;
   };
   memberships: {

@@ -13,6 +13,7 @@ export interface NoticeTables {
     topic: NoticeTopic;
     actor_id: string | null;
     plan_id: string | null;
+    community_id: string | null;
     wording: string;
     link: string;
     mail_subject: string | null;

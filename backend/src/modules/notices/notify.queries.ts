@@ -13,13 +13,13 @@ export async function insertNotices(db: Database, notice: NoticeForMany): Promis
   const actor = sql`${notice.actor_id}::uuid`;
   const { rows } = await sql<{ told: string[]; text: string }>`
     with written as (
-      insert into notices (user_id, id, kind, topic, actor_id, plan_id, wording, link, mail_subject, created_at)
-      select reader.id, ${notice.id}, ${notice.kind}, ${notice.topic}, ${actor}, ${notice.plan_id}, ${notice.wording},
-        ${notice.link}, ${notice.mail_subject}, ${notice.created_at}
+      insert into notices (user_id, id, kind, topic, actor_id, plan_id, community_id, wording, link, mail_subject, created_at)
+      select reader.id, ${notice.id}, ${notice.kind}, ${notice.topic}, ${actor}, ${notice.plan_id}, ${notice.community_id},
+        ${notice.wording}, ${notice.link}, ${notice.mail_subject}, ${notice.created_at}
       from users reader
       where reader.id = any(${notice.to}::uuid[]) and reader.status <> 'deletion_pending'
         and (${actor} is null or (reader.id <> ${actor} and ${mayViewMember(sql`reader.id`, actor)}))
-      returning user_id, actor_id, plan_id, wording)
+      returning user_id, actor_id, plan_id, community_id, wording)
     select array(select user_id::text from written) as told,
       (select ${noticeText} from written notices limit 1) as text`.execute(db);
   return rows[0];

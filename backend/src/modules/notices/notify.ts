@@ -6,7 +6,7 @@ import type { JobKind } from '../../shared/jobs/job';
 import { tellMembers } from '../../socket/rooms';
 import { insertNotices } from './notify.queries';
 
-export { ACTOR, PLAN } from './wording';
+export { ACTOR, COMMUNITY, PLAN } from './wording';
 
 /** Declared by the module that sends it, like a kind of job. */
 export interface NoticeKind {
@@ -24,6 +24,8 @@ export interface NoticeDraft {
   actorId?: string;
   /** The plan that fills the PLAN slot. */
   planId?: string;
+  /** The community that fills the COMMUNITY slot. */
+  communityId?: string;
   /** The path in the app that it opens, such as `/plans/<id>`. */
   link: string;
   /** A sentence, such as `${ACTOR} wants to connect.` Never a place, a score, held text or another member's name. */
@@ -51,6 +53,7 @@ export async function notify(ctx: Context, draft: NoticeDraft): Promise<void> {
       topic: kind.topic,
       actor_id: draft.actorId ?? null,
       plan_id: draft.planId ?? null,
+      community_id: draft.communityId ?? null,
       wording: draft.text,
       link,
       mail_subject: kind.mailSubject ?? null,

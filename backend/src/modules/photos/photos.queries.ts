@@ -3,7 +3,7 @@ import { sql, type Insertable } from 'kysely';
 import type { Photo, PhotoModeration, PhotoPurpose } from '../../../../contract/photos';
 import type { Database } from '../../database/connection';
 import type { Tables } from '../../database/tables';
-import { mayViewMember, mayViewPlan, photoPassed } from '../../database/visibility';
+import { mayViewCommunity, mayViewMember, mayViewPlan, photoPassed } from '../../database/visibility';
 
 /** A Photo, from the table `photos`. */
 export const photoJson = sql<Photo>`json_build_object('id', photos.id, 'url', '/photos/' || photos.id, 'moderation', photos.moderation)`;
@@ -13,7 +13,10 @@ export async function mayViewPhoto(db: Database, viewerId: string, photoId: stri
     select from photos where photos.id = ${photoId} and ${photoPassed(viewerId)} and (
       photos.user_id = ${viewerId}
       or (purpose = 'profile' and ${mayViewMember(viewerId, sql`photos.user_id`)})
-      or exists (select from plans where plans.photo_id = photos.id and ${mayViewPlan(viewerId)}))`.execute(db);
+      or exists (select from plans where plans.photo_id = photos.id and ${mayViewPlan(viewerId)})
+      or exists (select from communities where communities.cover_id = photos.id and ${mayViewCommunity(viewerId)}))`.execute(
+    db,
+  );
   return rows.length > 0;
 }
 
@@ -59,7 +62,8 @@ export async function placePhotos(db: Database, ids: string[]): Promise<void> {
 /** Uploaded for a form that was never saved, or since replaced. */
 export async function findUnusedPhotos(db: Database, uploadedBefore: Date): Promise<string[]> {
   const { rows } = await sql<{ id: string }>`
-    select id from photos where purpose = 'plan' and created_at < ${uploadedBefore}
-      and not exists (select from plans where plans.photo_id = photos.id)`.execute(db);
+    select id from photos where purpose <> 'profile' and created_at < ${uploadedBefore}
+      and not exists (select from plans where plans.photo_id = photos.id)
+      and not exists (select from communities where communities.cover_id = photos.id)`.execute(db);
   return rows.map(({ id }) => id);
 }

@@ -70,9 +70,10 @@ export async function checkOwnPhoto(
   userId: string,
   photoId: string,
   purpose: PhotoPurpose,
+  field = 'photo_id',
 ): Promise<void> {
   if (await ownsPhoto(ctx.db, userId, photoId, purpose)) return;
-  throw invalid('photo_id', `Upload the photo first, with the purpose "${purpose}".`);
+  throw invalid(field, `Upload the photo first, with the purpose "${purpose}".`);
 }
 
 export function discardPhotos(ctx: Context, ids: string[]): Promise<void> {

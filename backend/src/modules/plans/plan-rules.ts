@@ -30,6 +30,12 @@ export function checkTerms({ kind, category, spots, lat, lng }: Terms): void {
     throw invalid('lat', 'A pin needs both a latitude and a longitude.');
 }
 
+export function checkCommunityNamed(kind: PlanKind, communityId?: string | null): void {
+  if (kind === 'community' && !communityId)
+    throw invalid('community_id', 'Choose the community that this plan is for.');
+  if (kind !== 'community' && communityId) throw invalid('kind', 'A plan for a community must be a community plan.');
+}
+
 export function hasStarted(plan: Pick<PlanRow, 'starts_at'>, now: Date): boolean {
   return plan.starts_at <= now.toISOString();
 }

@@ -4,7 +4,14 @@ import { PAGE_SIZE } from '../../../../contract/limits';
 import type { OwnPlan, PlanDetail } from '../../../../contract/plans';
 import type { Database } from '../../database/connection';
 import type { Tables } from '../../database/tables';
-import { isGoing, mayViewMember, mayViewPlan, photoPassed } from '../../database/visibility';
+import {
+  belongsTo,
+  isGoing,
+  mayViewCommunity,
+  mayViewMember,
+  mayViewPlan,
+  photoPassed,
+} from '../../database/visibility';
 import type { InstantAndId } from '../../shared/paging';
 import { chatIdFor } from '../chat/membership.queries';
 import { photoJson } from '../photos/photos.queries';
@@ -39,7 +46,8 @@ export async function findTwinPlan(db: Database, plan: Insertable<Tables['plans'
     select id from plans where host_id = ${plan.host_id} and status <> 'cancelled' and confirmed_count = 0
       and (title, kind, category, starts_at, ends_at, place_id, place_name, spots, description)
         = (${plan.title}, ${plan.kind}, ${plan.category}, ${plan.starts_at}, ${plan.ends_at}, ${plan.place_id},
-          ${plan.place_name}, ${plan.spots}, ${plan.description ?? ''})`.execute(db);
+          ${plan.place_name}, ${plan.spots}, ${plan.description ?? ''})
+      and community_id is not distinct from ${plan.community_id ?? null}`.execute(db);
   return rows[0]?.id;
 }
 
@@ -66,6 +74,8 @@ export async function findPlanDetail(
   const visibleGuests = sql`plan_requests guest where guest.plan_id = plans.id and ${mayViewMember(viewerId, sql`guest.user_id`)}`;
   const { rows } = await sql<PlanDetailRow>`
     select ${planSummaryColumns(viewerId, now)}, plans.description, plans.community_id, plans.place_id,
+      (select json_build_object('id', communities.id, 'name', communities.name, 'joined', ${belongsTo(viewerId, sql`communities.id`)})
+        from communities where communities.id = plans.community_id and ${mayViewCommunity(viewerId)}) as community,
       (select ${photoJson} from photos where photos.id = plans.photo_id and ${photoPassed(viewerId)}) as photo,
       (select coalesce(json_agg(${guestCard} order by guest.updated_at, guest.id), '[]') from ${visibleGuests}
         and guest.status = 'confirmed' and (plans.kind <> 'one_to_one' or ${isGoing(viewerId)})) as attendees,

@@ -6,12 +6,14 @@ import { transact, type Context } from '../../shared/context';
 import { instantAndId, pageOf, readCursor, type Listing } from '../../shared/paging';
 import { conflict, invalid, missing, notAllowed } from '../../shared/refusal';
 import { addToChat } from '../chat/membership.service';
+import { lockAsAdmin } from '../communities/community-access';
+import { tellOfCommunityPlan } from '../communities/community-notices';
 import { checkOwnPhoto } from '../photos/photos.service';
 import { knownPlace } from '../places/known-place';
 import { lockProfile } from '../profiles/profiles.queries';
 import { rewriteReadingsOf } from '../readings/writing.service';
 import { tellOfCancellation, tellOfChange } from './plan-notices';
-import { checkNotOver, checkTerms, statusAfterChange } from './plan-rules';
+import { checkCommunityNamed, checkNotOver, checkTerms, statusAfterChange } from './plan-rules';
 import {
   changePlanRow,
   findOwnPlans,
@@ -57,8 +59,8 @@ function areaColumns(area: ListedPlace): Pick<PlanRow, 'place_id' | 'area_name' 
 }
 
 export async function publishPlan(ctx: Context, hostId: string, body: NewPlanBody): Promise<PlanDetail> {
-  const { starts_local, ends_local, community_id, ...fields } = body;
-  if (body.kind === 'community') throw invalid('kind', 'A plan is one-to-one or for a group.');
+  const { starts_local, ends_local, ...fields } = body;
+  checkCommunityNamed(body.kind, body.community_id);
   checkTerms(body);
   const area = areaColumns(knownPlace(ctx, body.place_id, 'place_id'));
 
@@ -67,6 +69,7 @@ export async function publishPlan(ctx: Context, hostId: string, body: NewPlanBod
     await lockProfile(ctx.db, hostId);
     const repeated = body.client_id && (await findPlanByClientId(ctx.db, hostId, body.client_id));
     if (repeated) return repeated;
+    if (body.community_id) await lockAsAdmin(ctx, hostId, body.community_id);
 
     const plan = { ...fields, ...area, ...resolveSchedule(body, area.timezone, ctx.now()), host_id: hostId };
     if (body.photo_id) await checkOwnPhoto(ctx, hostId, body.photo_id, 'plan');
@@ -75,6 +78,7 @@ export async function publishPlan(ctx: Context, hostId: string, body: NewPlanBod
 
     const { id } = await insertPlan(ctx.db, plan);
     await addToChat(ctx, { type: 'plan', id }, hostId);
+    if (body.community_id) await tellOfCommunityPlan(ctx, body.community_id, { id, host_id: hostId });
     return id;
   });
   return showPlan(ctx, hostId, planId);

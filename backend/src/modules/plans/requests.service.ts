@@ -2,6 +2,8 @@ import type { RequestState, RequestStatus } from '../../../../contract/plans';
 import { transact, type Context } from '../../shared/context';
 import { conflict, missing, notAllowed } from '../../shared/refusal';
 import { addToChat, hasFormerMembers, removeFromChat } from '../chat/membership.service';
+import { checkIsMember } from '../communities/community-access';
+import { findMembership } from '../communities/memberships.queries';
 import { queueReadingsFor } from '../readings/writing.service';
 import { tellOfMove, tellOfRequest } from './plan-notices';
 import { checkNotOver, checkTakesGuests, statusAfterChange } from './plan-rules';
@@ -41,6 +43,7 @@ export function askToJoin(
     if (!plan) throw missing('plan');
     if (!plan.visible) throw notAllowed('cannot_join', "You can't join this plan.");
     if (plan.host_id === guestId) throw notAllowed('own_plan', "You can't ask to join your own plan.");
+    if (plan.community_id) checkIsMember(await findMembership(ctx.db, guestId, plan.community_id));
     checkTakesGuests(plan, ctx.now());
 
     const request = await insertRequest(ctx.db, planId, guestId, message || null);

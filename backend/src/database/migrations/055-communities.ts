@@ -14,6 +14,7 @@ export const communitiesScript = /* sql */ `
     -- Active memberships. It changes only under a lock on this row.
     member_count integer not null default 0 check (member_count >= 0),
     moderation text not null default 'ok' check (moderation in ('ok', 'flagged', 'hidden')),
+    is_sample boolean not null default false,
     created_at timestamptz(3) not null default now()
   );
   create index on communities (owner_id);
@@ -35,4 +36,10 @@ export const communitiesScript = /* sql */ `
 
   alter table plans add foreign key (community_id) references communities on delete set null;
   create index on plans (community_id, starts_at, id) where community_id is not null;
+
+  -- A closed community's messages are kept, so that they can still be reported.
+  alter table conversations add foreign key (community_id) references communities on delete set null;
+
+  alter table notices add community_id uuid references communities on delete set null;
+  create index on notices (community_id) where community_id is not null;
 `;
