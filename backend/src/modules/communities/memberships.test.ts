@@ -22,7 +22,7 @@ test('an open community is joined at once, and counted once however often it is 
   for (const answer of answers)
     expect(answer).toMatchObject({ member_count: 2, conversation_id: community.conversation_id });
 
-  for (const _ of [1, 2]) await dataOf(joiner.post(`${community.path}/leave`));
+  for (let repeat = 0; repeat < 2; repeat++) await dataOf(joiner.post(`${community.path}/leave`));
   expect(await dataOf(joiner.get(community.path))).toMatchObject({ member_count: 1, membership: null });
   expect(await chatStatus(joiner, community)).toBeGreaterThan(400);
 });
@@ -31,7 +31,7 @@ test('a request waits outside until an admin approves it', async () => {
   const [owner, member, asker] = await members(3);
   const community = await newCommunity(owner, { join_mode: 'approval' }, member);
   const { path } = community;
-  for (const _ of [1, 2]) {
+  for (let repeat = 0; repeat < 2; repeat++) {
     const asked = await dataOf(asker.post(`${path}/join`));
     expect(asked).toMatchObject({ member_count: 2, conversation_id: null, membership: { status: 'requested' } });
   }

@@ -10,6 +10,10 @@ export async function findSampleId(db: Database, email: string): Promise<string 
   return rows[0]?.id;
 }
 
+export function findSampleCommunities(db: Database): Promise<{ id: string; name: string }[]> {
+  return db.selectFrom('communities').select(['id', 'name']).where('is_sample', '=', true).execute();
+}
+
 export async function approvePhoto(db: Database, photoId: string): Promise<void> {
   await db.updateTable('photos').set({ moderation: 'approved' }).where('id', '=', photoId).execute();
 }
@@ -26,4 +30,5 @@ export async function showSamples(db: Database, shown: boolean): Promise<void> {
   await sql`
     update users set moderation = ${to}
     where moderation = ${from} and id in (select user_id from profiles where is_sample)`.execute(db);
+  await sql`update communities set moderation = ${to} where moderation = ${from} and is_sample`.execute(db);
 }

@@ -21,7 +21,9 @@ import {
   type SampleName,
   type SamplePlan,
 } from './sample-city';
-import { approvePhoto, findSampleId, hasPlanStarting, showSamples } from './samples.queries';
+import { SAMPLE_COMMUNITIES } from './sample-communities';
+import { addSampleCommunities } from './sample-communities.service';
+import { approvePhoto, findSampleCommunities, findSampleId, hasPlanStarting, showSamples } from './samples.queries';
 
 async function addSampleMember(ctx: Context, name: SampleName, index: number): Promise<void> {
   if (await findAccount(ctx.db, sampleEmail(name))) return;
@@ -56,7 +58,7 @@ function nextStart({ weekday, hour }: SamplePlan, now: Date): DateTime {
   return thisWeek > earliest ? thisWeek : thisWeek.plus({ weeks: 1 });
 }
 
-function publishSamplePlan(ctx: Context, sample: SamplePlan): Promise<void> {
+function publishSamplePlan(ctx: Context, sample: SamplePlan, community_id?: string): Promise<void> {
   const { host, title, category, spots, hours, area, place_name, description, going = [], waiting } = sample;
   return transact(ctx, async (ctx) => {
     const hostId = await findSampleId(ctx.db, sampleEmail(host));
@@ -69,7 +71,8 @@ function publishSamplePlan(ctx: Context, sample: SamplePlan): Promise<void> {
       spots,
       place_name,
       description,
-      kind: spots === 1 ? 'one_to_one' : 'group',
+      community_id,
+      kind: community_id ? 'community' : spots === 1 ? 'one_to_one' : 'group',
       place_id: SAMPLE_AREAS[area],
       starts_at: start.toISO()!,
       ends_at: start.plus({ hours }).toISO()!,
@@ -86,9 +89,12 @@ function publishSamplePlan(ctx: Context, sample: SamplePlan): Promise<void> {
 /** Publishes next week's copy of each sample plan that has started, so that Discover never runs dry. */
 export async function renewSamplePlans(ctx: Context): Promise<void> {
   if (!ctx.settings.sampleData) return;
-  for (const sample of SAMPLE_PLANS) {
-    // Someone trying the app may have had one sample block another.
-    await publishSamplePlan(ctx, sample).catch((err: unknown) => ctx.log.warn({ err }, 'sample plan skipped'));
+  // Someone trying the app may have had one sample block another.
+  const skip = (err: unknown): void => ctx.log.warn({ err }, 'sample plan skipped');
+  for (const sample of SAMPLE_PLANS) await publishSamplePlan(ctx, sample).catch(skip);
+  for (const { id, name } of await findSampleCommunities(ctx.db)) {
+    const sample = SAMPLE_COMMUNITIES.find((community) => community.name === name);
+    if (sample) await publishSamplePlan(ctx, sample.plan, id).catch(skip);
   }
 }
 
@@ -97,5 +103,6 @@ export async function prepareSampleCity(ctx: Context): Promise<void> {
   if (!ctx.settings.sampleData) return;
   for (const [index, name] of (Object.keys(SAMPLE_MEMBERS) as SampleName[]).entries())
     await addSampleMember(ctx, name, index);
+  await addSampleCommunities(ctx).catch((err: unknown) => ctx.log.warn({ err }, 'sample communities skipped'));
   await renewSamplePlans(ctx);
 }

@@ -17,6 +17,19 @@ test('a first reading is one Confirm away', async () => {
   expect((await readingOf(marta, waiting.id)).partner).toMatchObject({ display_name: 'Tiago', is_sample: true });
 });
 
+test('there is a community of each join mode, with members, a chat and a plan, and a restart adds none', async () => {
+  await prepareSampleCity(server.ctx);
+  const marta = await signUp(server, { email: 'marta@example.com' });
+  const own = await dataOf(marta.get('/me/communities'));
+  expect(own.map(({ join_mode }) => join_mode).sort()).toEqual(['approval', 'invite', 'open']);
+  for (const { id } of own) {
+    const { conversation_id, is_sample } = await dataOf(marta.post(`/communities/${id}/join`));
+    expect(is_sample).toBe(true);
+    expect(await dataOf(marta.get(`/communities/${id}/plans`))).toHaveLength(1);
+    expect((await dataOf(marta.get(`/conversations/${conversation_id}/messages`))).length).toBeGreaterThan(1);
+  }
+});
+
 test('each sample plan is in the coming week once, however long the server was off', async () => {
   for (const hours of [0, 0, 24 * 40]) {
     server.setClock(hoursAhead(hours));
@@ -31,4 +44,5 @@ test('each sample plan is in the coming week once, however long the server was o
 test('samples disappear when the same database runs without them', async () => {
   await prepareSampleCity({ ...server.ctx, settings: { ...server.ctx.settings, sampleData: false } });
   expect(await discovered()).toEqual([]);
+  expect(await dataOf((await newMember(server)).get('/discover/communities'))).toEqual([]);
 });
