@@ -28,7 +28,7 @@ export function FullReading({ reading }: { reading: ReadyReading }): ReactElemen
         <MoonCard sky={reading.sky} />
         {reading.playbook.map((section) =>
           section.line ? (
-            <OpenerCard key={section.key} section={section} line={section.line} />
+            <OpenerCard key={section.key} section={section} line={section.line} planId={reading.plan_id} />
           ) : (
             <PlaybookCard key={section.key} section={section} />
           ),

@@ -3,10 +3,19 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/Text';
+import { OpenerButton } from '@/features/chat/OpenerButton';
 import { colors, radius, space } from '@/theme';
 
 /** The opener as a speech bubble: the words to say stand large, between whatever the text says around them. */
-export function OpenerCard({ section, line }: { section: Section; line: string }): ReactElement {
+export function OpenerCard({
+  section,
+  line,
+  planId,
+}: {
+  section: Section;
+  line: string;
+  planId: string;
+}): ReactElement {
   const quoted = `“${line}”`;
   const [before, after] = section.text.split(quoted).map((part) => part.trim());
   return (
@@ -19,6 +28,7 @@ export function OpenerCard({ section, line }: { section: Section; line: string }
         {quoted}
       </Text>
       {!!after && <Text color="night">{after}</Text>}
+      <OpenerButton planId={planId} line={line} />
     </View>
   );
 }

@@ -4,6 +4,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useUnreadTotal } from '@/api/chat';
+import { CountBadge } from '@/components/CountBadge';
 import { Icon, type IconName } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { useStrings } from '@/i18n';
@@ -12,9 +14,14 @@ import { colors, fonts, radius, size } from '@/theme';
 
 const BAR_HEIGHT = 60;
 
-function tabIcon(selected: IconName, idle: IconName): (state: { focused: boolean }) => ReactElement {
+function tabIcon(selected: IconName, idle: IconName, count = 0): (state: { focused: boolean }) => ReactElement {
   return function TabIcon({ focused }) {
-    return <Icon name={focused ? selected : idle} size={24} color={focused ? 'accent' : 'secondary'} />;
+    return (
+      <>
+        <Icon name={focused ? selected : idle} size={24} color={focused ? 'accent' : 'secondary'} />
+        <CountBadge count={count} style={styles.badge} />
+      </>
+    );
   };
 }
 
@@ -39,6 +46,7 @@ function CreateButton(): ReactElement {
 export function MainTabs(): ReactElement {
   const t = useStrings(commonStrings);
   const insets = useSafeAreaInsets();
+  const unread = useUnreadTotal();
   return (
     <Tabs
       screenOptions={{
@@ -54,6 +62,16 @@ export function MainTabs(): ReactElement {
         name="discover"
         options={{ title: t('tabs.discover'), tabBarIcon: tabIcon('compass', 'compass-outline') }}
       />
+      <Tabs.Screen
+        name="chats"
+        options={{
+          title: t('tabs.chats'),
+          tabBarIcon: tabIcon('chatbubbles', 'chatbubbles-outline', unread),
+          tabBarAccessibilityLabel: unread
+            ? t('withCount', { label: t('tabs.chats'), count: unread })
+            : t('tabs.chats'),
+        }}
+      />
       <Tabs.Screen name="create" options={{ tabBarButton: () => <CreateButton /> }} />
       <Tabs.Screen name="me" options={{ title: t('tabs.me'), tabBarIcon: tabIcon('person', 'person-outline') }} />
     </Tabs>
@@ -63,6 +81,7 @@ export function MainTabs(): ReactElement {
 const styles = StyleSheet.create({
   bar: { width: '100%', maxWidth: size.column, alignSelf: 'center', elevation: 0 },
   label: { fontFamily: fonts.medium, fontWeight: 'normal', fontSize: 12, lineHeight: 16 },
+  badge: { position: 'absolute', top: -5, left: 18, minWidth: 24, borderWidth: 2, borderColor: colors.white },
   slot: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   create: {
     width: 48,

@@ -7,6 +7,7 @@ import { useSession } from '@/auth/session';
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import { ErrorState, LoadingState } from '@/components/state/States';
+import { ChatSync } from '@/features/chat/ChatSync';
 import { useStrings } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 
@@ -23,7 +24,13 @@ export function MemberGate(): ReactElement {
     useSession.setState({ destination: arrivedAt.current || null });
   }, [admitted]);
 
-  if (admitted) return <Stack screenOptions={{ headerShown: false }} />;
+  if (admitted)
+    return (
+      <>
+        <ChatSync />
+        <Stack screenOptions={{ headerShown: false }} />
+      </>
+    );
   if (!signedIn) return <Redirect href="/welcome" />;
   // A saved profile may have been finished since, on another device.
   if (me && !isFetching) return <Redirect href="/onboarding" />;

@@ -1,5 +1,7 @@
 // All that isn't needed to sign in or see Discover. It is one download, because Expo moves whatever two
 // downloads share into the first one.
+export { ChatsScreen } from '@/features/chat/list/ChatsScreen';
+export { ThreadScreen } from '@/features/chat/thread/ThreadScreen';
 export { InboxScreen } from '@/features/inbox/InboxScreen';
 export { MeScreen } from '@/features/me/MeScreen';
 export { Onboarding } from '@/features/onboarding/Onboarding';

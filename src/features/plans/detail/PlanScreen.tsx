@@ -8,6 +8,7 @@ import { Screen } from '@/components/Screen';
 import { QueryView } from '@/components/state/QueryView';
 import { isRefusal } from '@/components/state/States';
 import { Text } from '@/components/Text';
+import { ChatButton } from '@/features/chat/ChatButton';
 import { PlanReadings } from '@/features/reading/PlanReadings';
 import { useStrings } from '@/i18n';
 import { planStrings } from '@/i18n/en/plans';
@@ -27,13 +28,15 @@ export function PlanScreen({ id }: { id: string }): ReactElement {
   const query = usePlan(id, { watch: useIsFocused() });
   const shown = isRefusal(query.error) ? undefined : query.data;
   return (
-    <Screen
-      title={t('detail.title')}
-      footer={shown && !shown.requests && shown.my_request?.status !== 'confirmed' && <JoinBar plan={shown} />}
-    >
+    <Screen title={t('detail.title')} footer={shown && mainAction(shown)}>
       <QueryView query={query}>{(plan) => <PlanBody plan={plan} />}</QueryView>
     </Screen>
   );
+}
+
+function mainAction(plan: PlanDetail): ReactElement | null {
+  if (!plan.requests && plan.my_request?.status !== 'confirmed') return <JoinBar plan={plan} />;
+  return plan.conversation_id ? <ChatButton chatId={plan.conversation_id} /> : null;
 }
 
 function PlanBody({ plan }: { plan: PlanDetail }): ReactElement {

@@ -1,0 +1,47 @@
+import { defineStrings } from '..';
+
+export const chatStrings = defineStrings('chat', {
+  title: 'Chats',
+  one: 'Chat',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  you: 'You',
+  said: '{{name}}: {{body}}',
+  sending: 'Sending…',
+  notSent: 'Not sent',
+  held: 'Held for review',
+  list: {
+    draft: 'Draft',
+    quiet: 'No messages yet',
+    unread: '{{count}} unread',
+    emptyTitle: 'No chats yet',
+    emptyMessage: 'Every plan, community and connection that you’re part of has its chat here.',
+    emptyAction: 'Find a plan',
+  },
+  open: { plan: 'View plan', community: 'View community', direct: 'View profile' },
+  empty: {
+    title: 'Say hello',
+    plan: 'Only the host and confirmed guests can read this chat.',
+    community: 'Only members of the community can read this chat.',
+    direct: 'This chat is just for the two of you.',
+  },
+  lost: {
+    title: 'This chat isn’t available',
+    message: 'It has closed, or you’re not part of it any more.',
+    action: 'See your chats',
+  },
+  closed: 'This member is no longer available, so you can’t write to them.',
+  olderFailed: 'Earlier messages didn’t load. Try again',
+  composer: {
+    label: 'Message',
+    send: 'Send',
+    count: '{{count}}/{{max}}',
+    tooLong_one: '{{count}} character too long to send.',
+    tooLong_other: '{{count}} characters too long to send.',
+    full: '{{count}} messages are waiting to be sent. This one can go once they have.',
+  },
+  unsent: { retry: 'Retry', edit: 'Edit', delete: 'Delete' },
+  menu: { title: 'Message from {{name}}', hint: 'Opens the message’s options' },
+  readings: 'Your {{count}} Cosmic Tea readings',
+  useOpener: 'Put it in the chat',
+});
