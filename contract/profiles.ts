@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { INTENTS, INTERESTS, PROMPTS, type Intent, type Interest } from './catalog';
+import type { CommonGround } from './connections';
 import { clockTimeField, dateField, geohashField, oneOf, placeIdField, typedText } from './fields';
 import { PROFILE_LIMITS, USERNAME_PATTERN } from './limits';
 import type { Photo } from './photos';
@@ -76,7 +77,7 @@ export interface MemberCard {
 }
 
 /** What other members see. */
-export interface MemberProfile extends MemberCard {
+export interface MemberProfile extends MemberCard, CommonGround {
   username: string;
   age: number;
   sun_sign: Sign;

@@ -4,6 +4,7 @@ import { signInRoutes } from './modules/auth/auth.routes';
 import { catalogRoutes } from './modules/catalog/catalog.routes';
 import { chatRoutes } from './modules/chat/chat.routes';
 import { communityRoutes } from './modules/communities/communities.routes';
+import { connectionRoutes } from './modules/connections/connections.routes';
 import { discoverRoutes } from './modules/discover/discover.routes';
 import { noticeRoutes } from './modules/notices/notices.routes';
 import { photoRoutes } from './modules/photos/photos.routes';
@@ -30,6 +31,7 @@ export const ROUTES: Route[] = [
   ...photoRoutes,
   ...noticeRoutes,
   ...discoverRoutes,
+  ...connectionRoutes,
   ...planRoutes,
   ...chatRoutes,
   ...communityRoutes,

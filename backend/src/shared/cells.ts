@@ -2,7 +2,7 @@ import { distance } from 'geokdbush';
 import { sql, type RawBuilder } from 'kysely';
 import ngeohash from 'ngeohash';
 
-import type { DistanceBand } from '../../../contract/catalog';
+import { DISTANCE_BANDS, type DistanceBand } from '../../../contract/catalog';
 import { DISCOVER_LIMITS } from '../../../contract/limits';
 
 /** A cell is a 5-character geohash, about 5 km across. Its region is its first 4 characters. */
@@ -43,6 +43,11 @@ export function quartersOf(cell: string): Point[] {
 
 export function kmBetween(one: Point, other: Point): number {
   return distance(one.lng, one.lat, other.lng, other.lat);
+}
+
+export function bandBetween(cell: string, otherCell: string): DistanceBand {
+  const km = kmBetween(centreOf(cell), centreOf(otherCell));
+  return DISTANCE_BANDS.find((band) => km <= BAND_REACH_KM[band]) ?? '25+ km';
 }
 
 /** Cells grouped by region: `endings[i]` holds the last character of each cell of `regions[i]`. */

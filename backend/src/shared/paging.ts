@@ -3,6 +3,9 @@ import { z } from 'zod';
 import type { Page } from '../../../contract/envelope';
 import { invalid } from './refusal';
 
+export const FIRST_ID = '00000000-0000-0000-0000-000000000000';
+export const LAST_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
+
 /** What a route returns to answer with a list. */
 export class Listing<Row> implements Page<Row> {
   constructor(

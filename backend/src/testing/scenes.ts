@@ -87,6 +87,16 @@ export async function confirmGuest(host: ApiCaller, guest: ApiCaller, planId: st
   return id;
 }
 
+export function connectionBody(to: { id: string }, given: Record<string, unknown> = {}) {
+  return { to_id: to.id, kind: 'social', context_type: 'message', context_ref: 'Hello there.', ...given };
+}
+
+/** Asks and accepts. Gives the connection, with its `conversation_id`. */
+export async function connectMembers(from: TestMember, to: TestMember, given?: Record<string, unknown>) {
+  const { id } = await dataOf(from.post('/connections', connectionBody(to, given)));
+  return dataOf(to.post(`/connections/${id}/accept`));
+}
+
 /** Waits for something that a job does, and gives the first truthy result. */
 export async function eventually<Value>(check: () => Promise<Value>, seconds = 40): Promise<NonNullable<Value>> {
   for (const deadline = Date.now() + seconds * 1000; Date.now() < deadline; await setTimeout(50)) {

@@ -1,8 +1,15 @@
 import type { ChatTables } from './chat';
 import type { CommunityTables } from './communities';
+import type { ConnectionTables } from './connections';
 import type { MemberTables } from './members';
 import type { NoticeTables } from './notices';
 import type { PlanTables } from './plans';
 import type { ReadingTables } from './readings';
 
-export type Tables = ChatTables & CommunityTables & MemberTables & NoticeTables & PlanTables & ReadingTables;
+export type Tables = ChatTables &
+  CommunityTables &
+  ConnectionTables &
+  MemberTables &
+  NoticeTables &
+  PlanTables &
+  ReadingTables;

@@ -3,22 +3,21 @@ import { DISCOVER_LIMITS, PAGE_SIZE } from '../../../../contract/limits';
 import type { PlanSummary } from '../../../../contract/plans';
 import { areaAround, BAND_REACH_KM } from '../../shared/cells';
 import type { Context } from '../../shared/context';
-import { instantAndId, pageOf, readCursor, type InstantAndId, type Listing } from '../../shared/paging';
+import { instantAndId, LAST_ID, pageOf, readCursor, type InstantAndId, type Listing } from '../../shared/paging';
 import { DAY_SECONDS } from '../../shared/rate-limits';
-import { unfinishedProfile, type Viewer } from '../auth/viewer';
+import type { Viewer } from '../auth/viewer';
 import { findNearbyPlans } from './plans.queries';
-
-const LAST_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
+import { viewpointOf } from './viewpoint';
 
 export async function discoverPlans(ctx: Context, viewer: Viewer, query: DiscoverQuery): Promise<Listing<PlanSummary>> {
-  if (!viewer.geohash5) throw unfinishedProfile();
+  const { cell } = viewpointOf(viewer);
   const now = ctx.now();
   const km = Math.min(DISCOVER_LIMITS.planKm, BAND_REACH_KM[query.band ?? '25+ km']);
   const cursor = readCursor(query.cursor, instantAndId);
   const after: InstantAndId = cursor && new Date(cursor[0]) > now ? cursor : [now.toISOString(), LAST_ID];
 
   const plans = await findNearbyPlans(ctx.db, viewer.id, now, {
-    area: areaAround(viewer.geohash5, km),
+    area: areaAround(cell, km),
     after,
     until: new Date(now.getTime() + DISCOVER_LIMITS.days * DAY_SECONDS * 1000),
     category: query.category,

@@ -5,6 +5,7 @@ import type { MemberProfile } from '../../../../contract/profiles';
 import type { Database } from '../../database/connection';
 import type { Tables } from '../../database/tables';
 import { mayViewMember, photoPassed } from '../../database/visibility';
+import { commonGroundColumns } from '../connections/common-ground';
 import { photoJson } from '../photos/photos.queries';
 import { cardColumns } from './member-card';
 
@@ -38,7 +39,7 @@ export async function findMemberProfile(
 ): Promise<MemberProfileRow | undefined> {
   const { rows } = await sql<MemberProfileRow>`
     select ${cardColumns(viewerId)}, username, birth_date, sun_sign, city, intent, interests, prompt_id, prompt_answer,
-      ${profilePhotos(viewerId)} as photos
+      ${profilePhotos(viewerId)} as photos, ${commonGroundColumns(viewerId, memberId)}
     from profiles where user_id = ${memberId} and ${mayViewMember(viewerId, sql`profiles.user_id`)}`.execute(db);
   return rows[0];
 }

@@ -1,10 +1,14 @@
 import { sql, type Selectable } from 'kysely';
 
+import type { ConnectionKind } from '../../../../contract/connections';
 import type { SharedReading } from '../../../../contract/readings';
 import type { Reader, ReadingInput } from '../../astrology/reading/scene';
 import type { Database } from '../../database/connection';
 import type { Tables } from '../../database/tables';
 import { mayViewMember } from '../../database/visibility';
+import { acceptedKind } from '../connections/common-ground';
+
+const pairConnection = sql`${acceptedKind(sql`readings.user_a`, sql`readings.user_b`)} as connection`;
 
 export type ReadingRow = Selectable<Tables['readings']>;
 
@@ -30,6 +34,7 @@ export interface ReadingFacts extends Pick<ReadingInput, 'a' | 'b' | 'first_meet
   user_a: string;
   user_b: string;
   plan: ReadingInput['plan'];
+  connection: ConnectionKind | null;
 }
 
 function readerJson(column: 'user_a' | 'user_b'): ReturnType<typeof sql<Reader>> {
@@ -43,7 +48,7 @@ function readerJson(column: 'user_a' | 'user_b'): ReturnType<typeof sql<Reader>>
 export async function lockQueuedReading(db: Database, readingId: string, now: Date): Promise<ReadingFacts | undefined> {
   await sql`select from plans where id = (select plan_id from readings where id = ${readingId}) for share`.execute(db);
   const { rows } = await sql<ReadingFacts>`
-    select user_a, user_b, ${readerJson('user_a')} as a, ${readerJson('user_b')} as b,
+    select user_a, user_b, ${readerJson('user_a')} as a, ${readerJson('user_b')} as b, ${pairConnection},
       (select to_json(plan) from (select category, kind, starts_at, ends_at, timezone from plans where id = readings.plan_id) plan) as plan,
       (select json_build_object('id', readings.user_a::text || readings.user_b::text, 'earlier', count(*)) from readings written
         where (written.user_a, written.user_b, written.status) = (readings.user_a, readings.user_b, 'ready')) as series,
@@ -64,12 +69,39 @@ export async function storeReading(db: Database, input: ReadingInput, content: S
     .execute();
 }
 
-export type WrittenReading = Pick<ReadingRow, 'user_a' | 'user_b'> & { input: ReadingInput; content: SharedReading };
+export type WrittenReading = Pick<ReadingFacts, 'user_a' | 'user_b' | 'connection'> & {
+  input: ReadingInput;
+  content: SharedReading;
+};
 
 export async function findWrittenReadings(db: Database, planId: string): Promise<WrittenReading[]> {
   const { rows } = await sql<WrittenReading>`
-    select user_a, user_b, input, content from readings where plan_id = ${planId} and status = 'ready'`.execute(db);
+    select user_a, user_b, input, content, ${pairConnection}
+    from readings where plan_id = ${planId} and status = 'ready'`.execute(db);
   return rows;
+}
+
+/** The one-to-one plans, not yet over, for which the two have a reading. */
+export async function lockPlansReadBy(
+  db: Database,
+  one: string,
+  other: string,
+  now: Date,
+): Promise<(ReadingInput['plan'] & { id: string })[]> {
+  const [userA, userB] = [one, other].sort();
+  return db
+    .selectFrom('plans')
+    .select(['id', 'category', 'kind', 'starts_at', 'ends_at', 'timezone'])
+    .where(
+      'id',
+      'in',
+      db.selectFrom('readings').select('plan_id').where('user_a', '=', userA).where('user_b', '=', userB),
+    )
+    .where('kind', '=', 'one_to_one')
+    .where('ends_at', '>', now.toISOString())
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
 }
 
 export async function markFailed(db: Database, readingId: string): Promise<void> {

@@ -1,4 +1,5 @@
 import type { PlanKind } from '../../../../contract/catalog';
+import type { ConnectionKind } from '../../../../contract/connections';
 import { READING_LIMITS } from '../../../../contract/limits';
 import type { Voice } from '../../../../contract/zodiac';
 import { composeReading } from '../../astrology/reading/compose';
@@ -8,7 +9,13 @@ import type { JobKind } from '../../shared/jobs/job';
 import { tellMembers } from '../../socket/rooms';
 import { ACTOR, notify, type NoticeKind } from '../notices/notify';
 import { changeUnlockedSide, insertSides, unlockSidesOf } from './sides.queries';
-import { findWrittenReadings, insertReadings, lockQueuedReading, storeReading } from './writing.queries';
+import {
+  findWrittenReadings,
+  insertReadings,
+  lockPlansReadBy,
+  lockQueuedReading,
+  storeReading,
+} from './writing.queries';
 
 export const WRITE_READING: JobKind<{ id: string }> = {
   name: 'write-reading',
@@ -18,8 +25,8 @@ export const WRITE_READING: JobKind<{ id: string }> = {
 
 const READING_READY: NoticeKind = { name: 'reading_ready', topic: 'readings' };
 
-function voiceFor({ kind, category }: ReadingInput['plan']): Voice {
-  return kind === 'one_to_one' && category === 'date' ? 'romantic' : 'friendly';
+function voiceFor({ kind, category }: ReadingInput['plan'], connection: ConnectionKind | null): Voice {
+  return kind === 'one_to_one' && (category === 'date' || connection === 'romantic') ? 'romantic' : 'friendly';
 }
 
 /** Call in the transaction that confirms the member or opts them in. */
@@ -36,8 +43,8 @@ export function writeReading(ctx: Context, id: string): Promise<void> {
   return transact(ctx, async (ctx) => {
     const facts = await lockQueuedReading(ctx.db, id, ctx.now());
     if (!facts) return;
-    const { user_a, user_b, ...known } = facts;
-    const input: ReadingInput = { id, voice: voiceFor(known.plan), ...known };
+    const { user_a, user_b, connection, ...known } = facts;
+    const input: ReadingInput = { id, voice: voiceFor(known.plan, connection), ...known };
     const { sides, ...content } = composeReading(input);
 
     await storeReading(ctx.db, input, content);
@@ -54,14 +61,14 @@ export function writeReading(ctx: Context, id: string): Promise<void> {
 
 /**
  * Fits finished readings to a changed plan, from the signs that they were first written with.
- * Only the playbook and the sky change, unless the plan became or stopped being a date: then every text takes the new voice.
+ * Only the playbook and the sky change, unless the voice has changed too: then every text takes the new one.
  */
 export async function rewriteReadingsOf(ctx: Context, changed: ReadingInput['plan'] & { id: string }): Promise<void> {
   const { category, kind, starts_at, ends_at, timezone } = changed;
   const plan = { category, kind, starts_at, ends_at, timezone };
 
   for (const written of await findWrittenReadings(ctx.db, changed.id)) {
-    const input = { ...written.input, plan, voice: voiceFor(plan) };
+    const input = { ...written.input, plan, voice: voiceFor(plan, written.connection) };
     const { sides, ...fresh } = composeReading(input, written.content);
     if (input.voice === written.input.voice) {
       await storeReading(ctx.db, input, { ...written.content, playbook: fresh.playbook, sky: fresh.sky });
@@ -74,4 +81,9 @@ export async function rewriteReadingsOf(ctx: Context, changed: ReadingInput['pla
     }
     tellMembers(ctx, [written.user_a, written.user_b], 'reading:ready', { id: input.id });
   }
+}
+
+/** Call when the pair's romantic connection begins or ends. Readings for plans that are over stay as they were. */
+export async function revoiceReadingsBetween(ctx: Context, one: string, other: string): Promise<void> {
+  for (const plan of await lockPlansReadBy(ctx.db, one, other, ctx.now())) await rewriteReadingsOf(ctx, plan);
 }

@@ -1,0 +1,42 @@
+import type { Category, Interest } from '../../../../contract/catalog';
+
+/** What the category filter means for people. Every interest belongs to at least one. */
+export const CATEGORY_INTERESTS: Record<Category, Interest[]> = {
+  coffee: ['coffee', 'tea'],
+  food: ['cooking', 'baking', 'restaurants', 'markets'],
+  drinks: ['wine'],
+  outdoors: ['hiking', 'cycling', 'climbing', 'surfing', 'skiing', 'sailing', 'camping', 'gardening', 'birdwatching'],
+  sport: [
+    'running',
+    'cycling',
+    'climbing',
+    'swimming',
+    'surfing',
+    'skiing',
+    'fitness',
+    'football',
+    'tennis',
+    'basketball',
+    'padel',
+  ],
+  culture: [
+    'books',
+    'poetry',
+    'film',
+    'theatre',
+    'comedy',
+    'museums',
+    'history',
+    'architecture',
+    'photography',
+    'painting',
+    'design',
+  ],
+  music: ['dancing', 'jazz', 'concerts', 'singing', 'guitar'],
+  games: ['chess', 'gaming', 'quizzes', 'puzzles'],
+  learning: ['writing', 'history', 'pottery', 'podcasts', 'languages', 'science', 'technology', 'philosophy'],
+  wellness: ['yoga', 'pilates', 'fitness', 'meditation'],
+  volunteering: ['volunteering'],
+  date: ['restaurants', 'wine', 'film', 'theatre', 'dancing'],
+  other: ['knitting', 'fashion', 'anime', 'dogs', 'cats', 'travel', 'astrology'],
+};
