@@ -19,6 +19,7 @@ export const ME_MENU: { title: TextKey; rows: MenuRow[] }[] = [
     title: 'groups.activity',
     rows: [
       { label: 'rows.plans', icon: 'calendar-outline', href: '/my-plans' },
+      { label: 'rows.communities', icon: 'people-circle-outline', href: '/communities' },
       { label: 'rows.readings', icon: 'sparkles-outline', href: '/readings' },
     ],
   },

@@ -13,7 +13,7 @@ import { planStrings } from '@/i18n/en/plans';
 import { space } from '@/theme';
 
 import { MemberMarks } from './MemberMarks';
-import { startTime } from './plan-times';
+import { fullDay, nearDay, startTime } from './plan-times';
 import { PlanTile } from './PlanTile';
 import { isGoing, isOver, phaseOf, useStanding, type Standing } from './standing';
 
@@ -21,7 +21,8 @@ export type ListedPlan = PlanSummary & Partial<OwnPlan>;
 
 const TONES: Partial<Record<Standing, Tone>> = { host: 'accent', confirmed: 'success', requested: 'warning' };
 
-export function PlanCard({ plan }: { plan: ListedPlan }): ReactElement {
+/** `withDay` is for a list that has no headings for days. */
+export function PlanCard({ plan, withDay }: { plan: ListedPlan; withDay?: boolean }): ReactElement {
   const t = useStrings(planStrings);
   const phase = phaseOf(plan);
   const standing = useStanding(plan);
@@ -37,7 +38,10 @@ export function PlanCard({ plan }: { plan: ListedPlan }): ReactElement {
       <View style={styles.top}>
         <PlanTile category={plan.category} photoUrl={plan.photo_url} />
         <View style={styles.words}>
-          <Text variant="captionBold" color="accent">{`${startTime(plan)} · ${t(`categories.${plan.category}`)}`}</Text>
+          <Text
+            variant="captionBold"
+            color="accent"
+          >{`${startTime(plan)} · ${withDay ? (nearDay(plan) ?? fullDay(plan)) : t(`categories.${plan.category}`)}`}</Text>
           <Text variant="header" numberOfLines={2}>
             {plan.title}
           </Text>

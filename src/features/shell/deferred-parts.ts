@@ -2,6 +2,11 @@
 // downloads share into the first one.
 export { ChatsScreen } from '@/features/chat/list/ChatsScreen';
 export { ThreadScreen } from '@/features/chat/thread/ThreadScreen';
+export { OwnCommunitiesScreen } from '@/features/communities/OwnCommunitiesScreen';
+export { CommunityScreen } from '@/features/communities/detail/CommunityScreen';
+export { EditCommunityScreen } from '@/features/communities/form/EditCommunityScreen';
+export { NewCommunityScreen } from '@/features/communities/form/NewCommunityScreen';
+export { RosterScreen } from '@/features/communities/roster/RosterScreen';
 export { InboxScreen } from '@/features/inbox/InboxScreen';
 export { MeScreen } from '@/features/me/MeScreen';
 export { Onboarding } from '@/features/onboarding/Onboarding';

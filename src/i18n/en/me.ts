@@ -5,7 +5,13 @@ export const meStrings = defineStrings('me', {
   nameAndAge: '{{name}}, {{age}}',
   verified: 'Verified',
   groups: { activity: 'Activity', profile: 'Profile', account: 'Account' },
-  rows: { plans: 'My plans', readings: 'Readings', editProfile: 'Edit profile', signs: 'Your signs' },
+  rows: {
+    plans: 'My plans',
+    communities: 'Communities',
+    readings: 'Readings',
+    editProfile: 'Edit profile',
+    signs: 'Your signs',
+  },
   signOut: {
     label: 'Sign out',
     title: 'Sign out?',

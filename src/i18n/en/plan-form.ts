@@ -12,6 +12,14 @@ export const planFormStrings = defineStrings('planForm', {
   sections: { what: 'What', when: 'When', where: 'Where', more: 'More' },
   title: { label: 'Title', placeholder: 'Sunset walk by the river', required: 'Give your plan a title.' },
   kind: { label: 'Who is it for?', fixed: 'This can’t change, because guests asked to join on these terms.' },
+  community: {
+    label: 'Community',
+    required: 'Choose a community.',
+    more: 'More',
+    visibility: 'Every member of the community is told. Only guests you confirm see the venue and the pin.',
+    open: 'It is open, so people outside it can find this plan and join.',
+    closed: 'Only its members can see this plan.',
+  },
   category: {
     label: 'Category',
     required: 'Choose a category.',

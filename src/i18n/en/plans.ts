@@ -79,6 +79,7 @@ export const planStrings = defineStrings('plans', {
     withdrawn: 'You withdrew from this plan, so you can’t ask again.',
     removed: 'You’re no longer in this plan.',
   },
+  community: { prompt: 'This plan is for members of {{name}}.', join: 'Join the community' },
   ask: {
     open: 'Request to join',
     title: 'Ask to join',

@@ -1,4 +1,5 @@
 import type { PlanDetail } from '@contract/plans';
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
@@ -20,6 +21,16 @@ export function JoinBar({ plan }: { plan: PlanDetail }): ReactElement {
   const phase = phaseOf(plan);
   const request = plan.my_request;
   const mayAsk = phase === 'open' && !request;
+
+  if (mayAsk && plan.community?.joined === false) {
+    const { id, name } = plan.community;
+    return (
+      <>
+        <Note tone="accent" icon="people-outline" label={t('community.prompt', { name })} />
+        <Button label={t('community.join')} onPress={() => router.push(`/communities/${id}`)} />
+      </>
+    );
+  }
 
   return (
     <>

@@ -1,7 +1,9 @@
 import type { PlanDetail } from '@contract/plans';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { useStrings } from '@/i18n';
 import { planStrings } from '@/i18n/en/plans';
@@ -25,6 +27,13 @@ export function PlanHeading({ plan }: { plan: PlanDetail }): ReactElement {
           <Text variant="title">{plan.title}</Text>
         </View>
       </View>
+      {plan.community && (
+        <Row
+          icon="people-circle-outline"
+          title={plan.community.name}
+          onPress={() => router.push(`/communities/${plan.community_id}`)}
+        />
+      )}
     </>
   );
 }

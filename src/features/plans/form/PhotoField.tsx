@@ -1,3 +1,4 @@
+import type { Photo } from '@contract/photos';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -11,15 +12,22 @@ import { planFormStrings } from '@/i18n/en/plan-form';
 import { space } from '@/theme';
 
 import { PlanPhoto } from '../PlanPhoto';
-import type { PlanDraft } from './draft';
 
-export function PhotoField({ upload }: { upload: ReturnType<typeof usePhotoUpload> }): ReactElement {
+interface Props {
+  upload: ReturnType<typeof usePhotoUpload>;
+  label: string;
+  /** Describes the chosen photo to a screen reader. */
+  chosenLabel: string;
+}
+
+/** For the field `photo` of the form around it. */
+export function PhotoField({ upload, label, chosenLabel }: Props): ReactElement {
   const t = useStrings(planFormStrings);
   const online = useOnline();
   const {
     field: { value: photo, onChange },
     fieldState: { error },
-  } = useController<PlanDraft, 'photo'>({ name: 'photo' });
+  } = useController<{ photo: Photo | null }, 'photo'>({ name: 'photo' });
 
   async function choose(): Promise<void> {
     const [picked] = await upload.pick();
@@ -27,8 +35,8 @@ export function PhotoField({ upload }: { upload: ReturnType<typeof usePhotoUploa
   }
 
   return (
-    <Field label={t('photo.label')} error={upload.error ?? error?.message}>
-      {photo && <PlanPhoto photo={photo} label={t('photo.chosen')} />}
+    <Field label={label} error={upload.error ?? error?.message}>
+      {photo && <PlanPhoto photo={photo} label={chosenLabel} />}
       <View style={styles.buttons}>
         <Button
           compact

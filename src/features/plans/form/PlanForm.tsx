@@ -1,7 +1,7 @@
 import { PLAN_LIMITS } from '@contract/limits';
 import type { NewPlanBody, PlanDetail } from '@contract/plans';
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -24,7 +24,7 @@ import { WhenFields } from './WhenFields';
 import { WhereFields } from './WhereFields';
 
 const SECTIONS = {
-  what: ['title', 'kind', 'spots', 'category'],
+  what: ['title', 'kind', 'community_id', 'spots', 'category'],
   where: ['area', 'venue', 'pin'],
   when: ['day', 'start', 'end'],
   more: ['description', 'photo'],
@@ -48,6 +48,7 @@ export function PlanForm({ initial, published, save, onSaved }: Props): ReactEle
   const upload = usePhotoUpload('plan');
   const form = useForm<PlanDraft>({ defaultValues: initial, shouldFocusError: false });
   const { isDirty, isSubmitting } = form.formState;
+  const kind = useWatch({ control: form.control, name: 'kind' });
   const release = useDiscardGuard(isDirty);
   const scroll = useRef<ScrollView>(null);
   const tops = useRef<Partial<Record<SectionName, number>>>({});
@@ -83,7 +84,7 @@ export function PlanForm({ initial, published, save, onSaved }: Props): ReactEle
           limit={PLAN_LIMITS.description}
           multiline
         />
-        <PhotoField upload={upload} />
+        <PhotoField upload={upload} label={t('photo.label')} chosenLabel={t('photo.chosen')} />
       </>
     ),
   };
@@ -98,7 +99,11 @@ export function PlanForm({ initial, published, save, onSaved }: Props): ReactEle
   return (
     <FormProvider {...form}>
       <Screen title={t(`${mode}.title`)} footer={footer} scrollRef={scroll}>
-        <Note tone="accent" icon="eye-outline" label={t('visibility')} />
+        <Note
+          tone="accent"
+          icon="eye-outline"
+          label={t(kind === 'community' ? 'community.visibility' : 'visibility')}
+        />
         {SECTION_ORDER.map((name, index) => (
           <View
             key={name}

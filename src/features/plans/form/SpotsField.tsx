@@ -13,6 +13,9 @@ import { space } from '@/theme';
 
 import type { PlanDraft } from './draft';
 
+/** Past the size of a group, spots go in fives, so that 100 is not 80 taps away. */
+const stepAt = (spots: number): number => (spots > PLAN_LIMITS.spots.group.max ? 5 : 1);
+
 export function SpotsField({ kind, taken }: { kind: PlanKind; taken: number }): ReactElement {
   const t = useStrings(planFormStrings);
   const {
@@ -31,7 +34,7 @@ export function SpotsField({ kind, taken }: { kind: PlanKind; taken: number }): 
           color="accent"
           label={t('spots.fewer')}
           disabled={value <= Math.max(min, taken)}
-          onPress={() => onChange(value - 1)}
+          onPress={() => onChange(Math.max(taken, value - stepAt(value)))}
         />
         <Text variant="row" aria-live="polite">
           {t('spots.count', { count: value })}
@@ -42,7 +45,7 @@ export function SpotsField({ kind, taken }: { kind: PlanKind; taken: number }): 
           color="accent"
           label={t('spots.more')}
           disabled={value >= max}
-          onPress={() => onChange(value + 1)}
+          onPress={() => onChange(Math.min(max, value + stepAt(value + 1)))}
         />
       </View>
     </Field>

@@ -1,9 +1,10 @@
-import { CATEGORIES, type PlanKind } from '@contract/catalog';
+import { CATEGORIES, PLAN_KINDS, type PlanKind } from '@contract/catalog';
 import { PLAN_LIMITS } from '@contract/limits';
 import type { PlanDetail } from '@contract/plans';
 import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 
+import { useOwnCommunities } from '@/api/communities';
 import { Chip, ChipGroup } from '@/components/Chip';
 import { Field } from '@/components/form/Field';
 import { FormTextField } from '@/components/form/Form';
@@ -14,15 +15,14 @@ import { planFormStrings } from '@/i18n/en/plan-form';
 import { planStrings } from '@/i18n/en/plans';
 
 import { CATEGORY_ICONS } from '../categories';
+import { CommunityField } from './CommunityField';
 import type { PlanDraft } from './draft';
 import { SpotsField } from './SpotsField';
-
-const KINDS: PlanKind[] = ['one_to_one', 'group'];
 
 export function WhatFields({ published }: { published?: PlanDetail }): ReactElement {
   const t = useStrings(planFormStrings);
   const planText = useStrings(planStrings);
-  const { control, trigger } = useFormContext<PlanDraft>();
+  const { control, trigger, getValues, setValue } = useFormContext<PlanDraft>();
   const kind = useController({ control, name: 'kind' });
   const category = useController({
     control,
@@ -33,9 +33,13 @@ export function WhatFields({ published }: { published?: PlanDetail }): ReactElem
     },
   });
   const forTwo = kind.field.value === 'one_to_one';
+  const forCommunity = kind.field.value === 'community';
+  const communities = useOwnCommunities('admin');
+  const kinds = PLAN_KINDS.filter((value) => value !== 'community' || forCommunity || !!communities.data?.length);
 
   function changeKind(next: PlanKind): void {
     kind.field.onChange(next);
+    if (next === 'group') setValue('spots', Math.min(getValues('spots'), PLAN_LIMITS.spots.group.max));
     if (category.field.value) void trigger('category');
   }
 
@@ -55,12 +59,13 @@ export function WhatFields({ published }: { published?: PlanDetail }): ReactElem
         ) : (
           <Segments
             label={t('kind.label')}
-            options={KINDS.map((value) => ({ value, label: planText(`kinds.${value}`) }))}
+            options={kinds.map((value) => ({ value, label: planText(`kinds.${value}`) }))}
             value={kind.field.value}
             onChange={changeKind}
           />
         )}
       </Field>
+      {forCommunity && !published && <CommunityField query={communities} />}
       {!forTwo && <SpotsField kind={kind.field.value} taken={published ? published.spots - published.spots_left : 0} />}
       <Field label={t('category.label')} error={category.fieldState.error?.message}>
         <ChipGroup label={t('category.label')}>

@@ -14,6 +14,8 @@ export type Area = Pick<ListedPlace, 'id' | 'name' | 'timezone'> & Partial<Liste
 export interface PlanDraft {
   title: string;
   kind: PlanKind;
+  /** Sent only for a community plan. */
+  community_id: string | null;
   category: Category | null;
   /** Kept while the plan is one-to-one, so that switching back loses nothing. */
   spots: number;
@@ -28,9 +30,11 @@ export interface PlanDraft {
 }
 
 /** Values for a new plan that came in a link, so any of them may be missing or wrong. */
-export type PlanSuggestion = Partial<Record<'title' | 'category' | 'kind' | 'description' | 'starts_local', unknown>>;
+export type PlanSuggestion = Partial<
+  Record<'title' | 'category' | 'kind' | 'community_id' | 'description' | 'starts_local', unknown>
+>;
 
-const USUAL = { start: '19:00', minutes: 120, noticeHours: 2, spots: 4 };
+const USUAL = { start: '19:00', minutes: 120, noticeHours: 2, spots: 4, communitySpots: 20 };
 const ANY_DAY = '2001-01-10';
 
 export const phoneZone = (): string => Intl.DateTimeFormat().resolvedOptions().timeZone;
@@ -68,11 +72,14 @@ export function newDraft(area: Area | null, suggestion: PlanSuggestion = {}): Pl
   const category = CATEGORIES.find((known) => known === suggestion.category) ?? null;
   const suggested = textOf(suggestion.starts_local);
   const starts = turnClock(suggested, 0, 'day') === suggested ? suggested : nextEvening(area?.timezone ?? phoneZone());
+  const community_id = textOf(suggestion.community_id) || null;
+  const ownKind = suggestion.kind === 'group' && category !== 'date' ? 'group' : 'one_to_one';
   return {
     title: textOf(suggestion.title),
-    kind: suggestion.kind === 'group' && category !== 'date' ? 'group' : 'one_to_one',
+    kind: community_id ? 'community' : ownKind,
+    community_id,
     category,
-    spots: USUAL.spots,
+    spots: community_id ? USUAL.communitySpots : USUAL.spots,
     day: dayPart(starts),
     start: timePart(starts),
     end: timeAfter(timePart(starts), USUAL.minutes),
@@ -85,12 +92,13 @@ export function newDraft(area: Area | null, suggestion: PlanSuggestion = {}): Pl
 }
 
 export function draftOf(plan: PlanDetail): PlanDraft {
-  const { title, kind, category, spots, description, photo, timezone } = plan;
+  const { title, kind, community_id, category, spots, description, photo, timezone } = plan;
   const starts = wallClock(plan.starts_at, timezone);
   const pin = pinOf(plan);
   return {
     title,
     kind,
+    community_id,
     category,
     spots,
     day: dayPart(starts),
@@ -110,6 +118,7 @@ export function bodyOf(draft: PlanDraft): NewPlanBody {
   return {
     title: draft.title,
     kind: draft.kind,
+    ...(draft.kind === 'community' && { community_id: draft.community_id }),
     category: draft.category!,
     spots: draft.kind === 'one_to_one' ? 1 : draft.spots,
     starts_local: `${draft.day}T${draft.start}`,

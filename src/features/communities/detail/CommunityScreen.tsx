@@ -1,0 +1,58 @@
+import type { CommunityDetail } from '@contract/communities';
+import type { ReactElement } from 'react';
+
+import { refreshCommunities, useCommunity } from '@/api/communities';
+import { Screen } from '@/components/Screen';
+import { QueryView } from '@/components/state/QueryView';
+import { isRefusal } from '@/components/state/States';
+import { Note } from '@/components/Tag';
+import { useStrings } from '@/i18n';
+import { communityStrings } from '@/i18n/en/communities';
+import { useServerEvent } from '@/realtime/events';
+
+import { CommunityActions } from './CommunityActions';
+import { CommunityFooter } from './CommunityFooter';
+import { CommunityHeading } from './CommunityHeading';
+import { CommunityMembers, JoinRequests } from './CommunityPeople';
+import { CommunityPlans } from './CommunityPlans';
+import { ExitButton } from './ExitButton';
+
+export function CommunityScreen({ id }: { id: string }): ReactElement {
+  const t = useStrings(communityStrings);
+  const query = useCommunity(id);
+  const shown = isRefusal(query.error) ? undefined : query.data;
+  // A request, an approval or a removal shows while the screen is open.
+  useServerEvent('notice:new', ({ topic }) => {
+    if (topic === 'communities') void refreshCommunities();
+  });
+
+  return (
+    <Screen
+      title={t('detail.title')}
+      actions={shown && <CommunityActions community={shown} />}
+      footer={shown && <CommunityFooter community={shown} />}
+    >
+      <QueryView query={query}>{(community) => <CommunityBody community={community} />}</QueryView>
+    </Screen>
+  );
+}
+
+function CommunityBody({ community }: { community: CommunityDetail }): ReactElement {
+  const t = useStrings(communityStrings);
+  return (
+    <>
+      <CommunityHeading community={community} />
+      {community.under_review && <Note tone="warning" icon="eye-off-outline" label={t('detail.review')} />}
+      {community.membership?.status === 'active' ? (
+        <>
+          {community.waiting_count > 0 && <JoinRequests community={community} />}
+          <CommunityPlans community={community} />
+          <CommunityMembers community={community} />
+          <ExitButton community={community} status="active" />
+        </>
+      ) : (
+        <Note icon="chatbubbles-outline" label={t('detail.inside')} />
+      )}
+    </>
+  );
+}
