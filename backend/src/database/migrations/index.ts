@@ -5,7 +5,6 @@ import { readingsScript } from './040-readings';
 import { noticesScript } from './050-notices';
 import { chatScript } from './045-chat';
 import { communitiesScript } from './055-communities';
-import { communitiesScript } from './045-communities';
 import { peopleScript } from './070-people';
 
 /** Run in the order of their names. A released script is never edited: add another. */
@@ -17,6 +16,5 @@ export const MIGRATIONS: Record<string, string> = {
   '050-notices': noticesScript,
   '045-chat': chatScript,
   '055-communities': communitiesScript,
-  '045-communities': communitiesScript,
   '070-people': peopleScript,
 };
