@@ -2,6 +2,7 @@
 // downloads share into the first one.
 export { ChatsScreen } from '@/features/chat/list/ChatsScreen';
 export { ThreadScreen } from '@/features/chat/thread/ThreadScreen';
+export { NearbyCommunities } from '@/features/communities/NearbyCommunities';
 export { OwnCommunitiesScreen } from '@/features/communities/OwnCommunitiesScreen';
 export { CommunityScreen } from '@/features/communities/detail/CommunityScreen';
 export { EditCommunityScreen } from '@/features/communities/form/EditCommunityScreen';

@@ -5,8 +5,9 @@ import { PAGE_SIZE } from '../../../../contract/limits';
 import { areaAround, BAND_REACH_KM } from '../../shared/cells';
 import type { Context } from '../../shared/context';
 import { Listing, pageOf, readCursor } from '../../shared/paging';
-import { unfinishedProfile, type Viewer } from '../auth/viewer';
+import type { Viewer } from '../auth/viewer';
 import { findNearbyCommunities } from './communities.queries';
+import { viewpointOf } from './viewpoint';
 
 const sizeAndId = z.tuple([z.int32(), z.guid()]);
 
@@ -15,8 +16,7 @@ export async function discoverCommunities(
   viewer: Viewer,
   { band = '10–25 km', type, cursor }: NearbyCommunitiesQuery,
 ): Promise<Listing<CommunitySummary>> {
-  if (!viewer.geohash5) throw unfinishedProfile();
-  const area = areaAround(viewer.geohash5, BAND_REACH_KM[band]);
+  const area = areaAround(viewpointOf(viewer).cell, BAND_REACH_KM[band]);
   const found = await findNearbyCommunities(ctx.db, viewer.id, { area, type, after: readCursor(cursor, sizeAndId) });
   const { data, next } = pageOf(found, PAGE_SIZE, ({ size, id }) => [size, id]);
   return new Listing(
