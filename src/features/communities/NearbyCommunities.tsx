@@ -20,7 +20,12 @@ import { space } from '@/theme';
 import { CommunityCard } from './CommunityCard';
 import { TYPE_ICONS } from './looks';
 
-const REACHES: { value?: DistanceBand; km: number }[] = [{ value: '<2 km', km: 2 }, { value: '2–10 km', km: 10 }, { km: DISCOVER_LIMITS.planKm }, { value: '25+ km', km: DISCOVER_LIMITS.peopleKm }];
+const REACHES: { value?: DistanceBand; km: number }[] = [
+  { value: '<2 km', km: 2 },
+  { value: '2–10 km', km: 10 },
+  { km: DISCOVER_LIMITS.planKm },
+  { value: '25+ km', km: DISCOVER_LIMITS.peopleKm },
+];
 
 /** One view of Discover. It shares the distance with the other views. */
 export function NearbyCommunities(): ReactElement {
@@ -40,15 +45,32 @@ export function NearbyCommunities(): ReactElement {
 
   const empty =
     band || type
-      ? { title: t('nearby.filteredTitle'), message: t('nearby.filteredMessage'), action: { label: t('nearby.clear'), onPress: clear } }
+      ? {
+          title: t('nearby.filteredTitle'),
+          message: t('nearby.filteredMessage'),
+          action: { label: t('nearby.clear'), onPress: clear },
+        }
       : { title: t('nearby.emptyTitle'), message: t('nearby.emptyMessage'), action: create };
 
   return (
     <>
       <View style={styles.filters}>
         <ChipGroup scroll label={t('nearby.filters')}>
-          <FilterChip name={discoverText('filters.band.name')} icon="navigate-outline" hint={discoverText('filters.band.hint')} options={reaches} value={band} onChange={(band) => useDiscoverFilters.setState({ band })} />
-          <FilterChip name={t('nearby.type')} icon="grid-outline" options={[{ label: t('nearby.anyType') }, ...types]} value={type} onChange={setType} />
+          <FilterChip
+            name={discoverText('filters.band.name')}
+            icon="navigate-outline"
+            hint={discoverText('filters.band.hint')}
+            options={reaches}
+            value={band}
+            onChange={(band) => useDiscoverFilters.setState({ band })}
+          />
+          <FilterChip
+            name={t('nearby.type')}
+            icon="grid-outline"
+            options={[{ label: t('nearby.anyType') }, ...types]}
+            value={type}
+            onChange={setType}
+          />
           <Chip role="button" icon="add" {...create} label={t('nearby.start')} />
         </ChipGroup>
       </View>
