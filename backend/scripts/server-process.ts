@@ -7,8 +7,8 @@ const START_TIMEOUT_MS = 80_000;
 
 export interface ServerProcess {
   url: string;
-  /** Asks it to shut down, and gives its exit code. */
-  stop(): Promise<number | null>;
+  /** Asks it to shut down, unless the signal says otherwise, and gives its exit code. */
+  stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
 export async function freePort(): Promise<number> {
@@ -19,20 +19,20 @@ export async function freePort(): Promise<number> {
   return port;
 }
 
-/** Runs a server script on a free loopback port, with only these settings, and waits for its /health. */
+/** Runs a server script on loopback, at PORT or a free port, with only these settings, and waits for its /health. */
 export async function startServerProcess(
   script: string,
   settings: Record<string, string> = {},
 ): Promise<ServerProcess> {
-  const port = await freePort();
+  const port = settings.PORT ?? (await freePort());
   const url = `http://127.0.0.1:${port}`;
   const child = spawn(process.execPath, [script], {
     env: { HOST: '127.0.0.1', PORT: String(port), ...settings },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
   const exited = once(child, 'exit');
-  async function stop(): Promise<number | null> {
-    child.kill();
+  async function stop(signal?: NodeJS.Signals): Promise<number | null> {
+    child.kill(signal);
     await exited;
     return child.exitCode;
   }

@@ -18,6 +18,7 @@ import { openLog } from './shared/log';
 import { openMailer } from './shared/mail';
 import { openRateLimiter } from './shared/rate-limits';
 import { acceptSockets } from './socket/accept';
+import { joinOtherNodes } from './socket/other-nodes';
 
 const SOCKET_MESSAGE_BYTES = 64 * 1024;
 const DRAIN_MS = 5000;
@@ -40,6 +41,9 @@ export async function startServer(settings: Settings, now = (): Date => new Date
   await mkdir(settings.dataDir, { recursive: true, mode: 0o700 }).catch((error: NodeJS.ErrnoException) => {
     throw new StartupError(`DATA_DIR ${settings.dataDir} can't be made (${error.code}).`);
   });
+  const files = settings.s3
+    ? await (await import('./shared/bucket-files')).bucketFileStore(settings.s3)
+    : diskFileStore(settings.dataDir);
   const { db, asOwner, close } = await openDatabase(settings, log);
 
   const ctx: Context = {
@@ -51,13 +55,14 @@ export async function startServer(settings: Settings, now = (): Date => new Date
     log,
     jobs: openJobQueue(db, log),
     mail: openMailer(settings),
-    files: diskFileStore(settings.dataDir),
+    files,
     limiter: openRateLimiter(db, settings.rateLimits),
     places: loadGazetteer(),
     io: new Server({ serveClient: false, maxHttpBufferSize: SOCKET_MESSAGE_BYTES }),
     afterCommit: (effect) => effect(),
   };
   const http = createServer(buildHttpApp(ctx));
+  const leaveOtherNodes = joinOtherNodes(ctx);
   ctx.io.attach(http);
   acceptSockets(ctx);
 
@@ -66,6 +71,7 @@ export async function startServer(settings: Settings, now = (): Date => new Date
     await ctx.io.close();
     clearTimeout(cutOff);
     await ctx.jobs.stop();
+    await leaveOtherNodes();
     await close();
   }
 

@@ -10,6 +10,7 @@ test.each([
   [{ DATABASE_URL: 'mysql://db' }, 'DATABASE_URL'],
   [{ SMTP_URL: 'mail.example.com' }, 'SMTP_URL'],
   [{ STAFF_EMAILS: 'a@example.com, nobody' }, 'STAFF_EMAILS'],
+  [{ S3_BUCKET: 'photos' }, 'S3_ENDPOINT'],
   [{ SAMPLE_DATA: 'maybe' }, 'SAMPLE_DATA'],
   [{ ...production, SMTP_URL: '' }, 'SMTP_URL'],
   [{ ...production, DATABASE_URL: undefined }, 'DATABASE_URL'],

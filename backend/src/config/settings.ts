@@ -35,9 +35,21 @@ const variables = z.object({
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'], 'must be debug, info, warn, error or silent')
     .optional(),
+  S3_ENDPOINT: z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' }).optional(),
+  S3_BUCKET: z.string().optional(),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
+  S3_REGION: z.string().default('us-east-1'),
   SAMPLE_DATA: onOrOff,
   RATE_LIMITS: onOrOff,
 });
+
+export interface BucketSettings {
+  endpoint: string;
+  region: string;
+  bucket: string;
+  credentials: { accessKeyId: string; secretAccessKey: string };
+}
 
 export interface Settings {
   production: boolean;
@@ -46,6 +58,7 @@ export interface Settings {
   dataDir: string;
   databaseUrl?: string;
   smtpUrl?: string;
+  s3?: BucketSettings;
   mailFrom: string;
   staffEmails: string[];
   trustedProxies: number;
@@ -61,6 +74,16 @@ function productionProblems(given: z.output<typeof variables>): string[] {
     given.RATE_LIMITS === 'off' && "RATE_LIMITS can't be off in production",
     given.SAMPLE_DATA === 'on' && "SAMPLE_DATA can't be on in production",
   ].filter((problem) => problem !== false);
+}
+
+function bucketSettings(given: z.output<typeof variables>): BucketSettings | undefined {
+  const names = ['S3_ENDPOINT', 'S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'] as const;
+  const absent = names.filter((name) => !given[name]);
+  if (absent.length === names.length) return undefined;
+  if (absent.length > 0)
+    throw new StartupError(absent.map((name) => `${name} is required with the other S3 settings`).join('\n'));
+  const [endpoint, bucket, accessKeyId, secretAccessKey] = names.map((name) => given[name]!);
+  return { endpoint, region: given.S3_REGION, bucket, credentials: { accessKeyId, secretAccessKey } };
 }
 
 export function readSettings(environment: Record<string, string | undefined>): Settings {
@@ -82,6 +105,7 @@ export function readSettings(environment: Record<string, string | undefined>): S
     dataDir: resolve(given.DATA_DIR),
     databaseUrl: given.DATABASE_URL,
     smtpUrl: given.SMTP_URL,
+    s3: bucketSettings(given),
     mailFrom: given.MAIL_FROM,
     staffEmails: production ? given.STAFF_EMAILS : [LOCAL_STAFF, ...given.STAFF_EMAILS],
     trustedProxies: Number(given.TRUST_PROXY),

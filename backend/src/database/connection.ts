@@ -1,7 +1,7 @@
 import { CompiledQuery, Kysely, PostgresDialect, type PostgresPool } from 'kysely';
 import type { Logger } from 'pino';
 
-import type { Settings } from '../config/settings';
+import { StartupError, type Settings } from '../config/settings';
 import { migrate } from './migrate';
 import { serverSource } from './server-source';
 import type { DatabaseSource, Role } from './source';
@@ -30,7 +30,10 @@ export async function openDatabase(settings: Settings, log: Logger): Promise<Ope
     const owner = connect(source, 'owner');
     return work(owner).finally(() => owner.destroy());
   };
-  await asOwner(migrate);
+  await asOwner(migrate).catch((error: NodeJS.ErrnoException) => {
+    if (!settings.databaseUrl) throw error;
+    throw new StartupError(`DATABASE_URL can't be used: ${error.message || error.code}`);
+  });
 
   const db = connect(source, 'app');
   return { db, asOwner, close: () => db.destroy().then(source.close) };

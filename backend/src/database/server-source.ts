@@ -16,14 +16,14 @@ function statementName(text: string): string | undefined {
   return statementNames.get(text);
 }
 
-function openPool(connectionString: string, role: Role, log: Logger): SqlPool {
+export function openPgPool(connectionString: string, role: Role, log: Logger, size = POOL_SIZE): pg.Pool {
   const types = new pg.TypeOverrides();
   for (const [oid, parse] of Object.entries(VALUE_PARSERS)) types.setTypeParser(Number(oid), parse);
 
   const pool = new pg.Pool({
     connectionString,
     types,
-    max: POOL_SIZE,
+    max: size,
     idleTimeoutMillis: 5 * 60_000,
     connectionTimeoutMillis: 10_000,
     // Set by a statement: an `options` parameter in the address would replace start-up options of ours.
@@ -34,7 +34,10 @@ function openPool(connectionString: string, role: Role, log: Logger): SqlPool {
     },
   });
   pool.on('error', () => log.debug('idle database connection dropped'));
+  return pool;
+}
 
+function withPreparedStatements(pool: pg.Pool): SqlPool {
   return {
     async connect() {
       const client = await pool.connect();
@@ -48,5 +51,5 @@ function openPool(connectionString: string, role: Role, log: Logger): SqlPool {
 }
 
 export function serverSource(connectionString: string, log: Logger): DatabaseSource {
-  return { poolFor: (role) => openPool(connectionString, role, log), close: async () => {} };
+  return { poolFor: (role) => withPreparedStatements(openPgPool(connectionString, role, log)), close: async () => {} };
 }

@@ -16,4 +16,11 @@ export const appRoleScript = /* sql */ `
   alter default privileges in schema public grant usage on sequences to local_plans_app;
 
   create table rate_limits (key varchar(255) primary key, points integer not null default 0, expire bigint);
+
+  -- Socket events that are too large for NOTIFY wait here for a few seconds on their way to other nodes.
+  create unlogged table socket_io_attachments (
+    id bigserial primary key,
+    created_at timestamptz not null default now(),
+    payload bytea
+  );
 `;
