@@ -6,6 +6,7 @@ import { noticesScript } from './050-notices';
 import { chatScript } from './045-chat';
 import { communitiesScript } from './055-communities';
 import { peopleScript } from './070-people';
+import { reportsScript } from './080-reports';
 
 /** Run in the order of their names. A released script is never edited: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -17,4 +18,5 @@ export const MIGRATIONS: Record<string, string> = {
   '045-chat': chatScript,
   '055-communities': communitiesScript,
   '070-people': peopleScript,
+  '080-reports': reportsScript,
 };

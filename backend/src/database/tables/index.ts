@@ -5,6 +5,7 @@ import type { MemberTables } from './members';
 import type { NoticeTables } from './notices';
 import type { PlanTables } from './plans';
 import type { ReadingTables } from './readings';
+import type { ReportTables } from './reports';
 
 export type Tables = ChatTables &
   CommunityTables &
@@ -12,4 +13,5 @@ export type Tables = ChatTables &
   MemberTables &
   NoticeTables &
   PlanTables &
-  ReadingTables;
+  ReadingTables &
+  ReportTables;

@@ -1,0 +1,22 @@
+import type { Generated } from 'kysely';
+
+import type { ReportReason } from '../../../../contract/catalog';
+import type { ReportSnapshot, ReportStatus, ReportTarget } from '../../../../contract/reports';
+import type { DefaultedInstant, Instant, Json } from './columns';
+
+export interface ReportTables {
+  reports: {
+    id: Generated<string>;
+    reporter_id: string | null;
+    target_type: ReportTarget['type'];
+    target_id: string;
+    subject_id: string | null;
+    reason: ReportReason;
+    urgent: Generated<boolean>;
+    note: string | null;
+    status: Generated<ReportStatus>;
+    snapshot: Json<ReportSnapshot>;
+    created_at: DefaultedInstant;
+    closed_at: Instant | null;
+  };
+}
