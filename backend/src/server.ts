@@ -16,6 +16,7 @@ import { diskFileStore } from './shared/files';
 import { openJobQueue } from './shared/jobs/queue';
 import { openLog } from './shared/log';
 import { openMailer } from './shared/mail';
+import { oneNodeAtATime } from './shared/one-node-at-a-time';
 import { openRateLimiter } from './shared/rate-limits';
 import { acceptSockets } from './socket/accept';
 import { joinOtherNodes } from './socket/other-nodes';
@@ -76,8 +77,10 @@ export async function startServer(settings: Settings, now = (): Date => new Date
   }
 
   try {
-    await ctx.jobs.install(JOBS);
-    await prepareSampleCity(ctx);
+    await oneNodeAtATime(ctx, async () => {
+      await ctx.jobs.install(JOBS);
+      await prepareSampleCity(ctx);
+    });
     await ctx.jobs.work(ctx, JOBS);
     return { url: await listen(http, settings), ctx, stop };
   } catch (error) {
