@@ -37,7 +37,7 @@ export function useChat(id: string): UseQueryResult<ChatDetail | null> {
   return useQuery({ queryKey: chatKey(id), queryFn, meta: { persist: true } });
 }
 
-export function fetchMessages(id: string, params?: { cursor: string } | { after_seq: number }): Promise<MessagePage> {
+export function loadMessagePage(id: string, params?: { cursor: string } | { after_seq: number }): Promise<MessagePage> {
   return send({ url: `${chatPath(id)}/messages`, params });
 }
 

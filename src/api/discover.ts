@@ -1,9 +1,9 @@
-import type { DiscoverQuery } from '@contract/discover';
+import type { PeopleQuery } from '@contract/people';
 import type { PlanSummary } from '@contract/plans';
 
 import { usePages, type PagesQuery } from './usePages';
 
-export type DiscoverFilters = Omit<DiscoverQuery, 'cursor'>;
+export type DiscoverFilters = Omit<PeopleQuery, 'cursor'>;
 
 export const discoverKey = ['discover'] as const;
 

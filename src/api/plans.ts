@@ -9,7 +9,6 @@ import { usePages, type PagesQuery } from './usePages';
 export type PlanPeriod = 'upcoming' | 'past';
 export type RequestMove = 'confirm' | 'decline' | 'remove' | 'withdraw';
 
-const WATCH_MS = 10_000;
 const SAVED_COPY_FRESH_MS = 60_000;
 
 const ownPlansKey = ['own-plans'] as const;
@@ -20,9 +19,8 @@ function planQuery(id: string): UseQueryOptions<PlanDetail> {
   return { queryKey: planKey(id), queryFn: () => api.get<PlanDetail>(planPath(id)), meta: { persist: true } };
 }
 
-/** With `watch`, new requests and the host's answer appear while the member waits. */
-export function usePlan(id: string, { watch = false } = {}): UseQueryResult<PlanDetail> {
-  return useQuery({ ...planQuery(id), refetchInterval: watch && WATCH_MS });
+export function usePlan(id: string): UseQueryResult<PlanDetail> {
+  return useQuery(planQuery(id));
 }
 
 /** Keeps a plan on the device, so that its venue can be read on the way there with no signal. */

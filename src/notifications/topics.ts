@@ -10,9 +10,9 @@ interface Topic {
 
 export const TOPICS: Record<NoticeTopic, Topic> = {
   plans: { icon: 'calendar', stale: ['plan', 'own-plans', 'readings'] },
-  readings: { icon: 'sparkles', stale: [] },
+  readings: { icon: 'sparkles', stale: ['readings'] },
   messages: { icon: 'chatbubble', stale: [] },
-  connections: { icon: 'person-add', stale: [] },
-  communities: { icon: 'people', stale: [] },
+  connections: { icon: 'person-add', stale: ['person', 'connections'] },
+  communities: { icon: 'people', stale: ['communities'] },
   account: { icon: 'shield-checkmark', stale: ['me'] },
 };

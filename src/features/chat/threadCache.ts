@@ -1,7 +1,7 @@
 import type { SentMessage, ChatSummary } from '@contract/chat';
 import type { UseQueryOptions } from '@tanstack/react-query';
 
-import { chatKey, fetchMessages, nullIfLost, threadKey } from '@/api/chat';
+import { chatKey, loadMessagePage, nullIfLost, threadKey } from '@/api/chat';
 import { queryClient } from '@/api/queryClient';
 
 import { EMPTY_THREAD, mergeArrival, type Arrival, type Thread } from './merge';
@@ -15,7 +15,10 @@ export function threadQuery(id: string): UseQueryOptions<Thread | null> {
   return {
     queryKey: threadKey(id),
     queryFn: () =>
-      fetchMessages(id).then((page) => mergeArrival(cached(id) ?? EMPTY_THREAD, { kind: 'newest', page }), nullIfLost),
+      loadMessagePage(id).then(
+        (page) => mergeArrival(cached(id) ?? EMPTY_THREAD, { kind: 'newest', page }),
+        nullIfLost,
+      ),
     // `catchUp` does these jobs, and keeps the reader's place in the history.
     refetchOnReconnect: false,
     refetchOnWindowFocus: false,
@@ -35,7 +38,7 @@ export function receiveMessage(message: SentMessage): void {
 
 export async function loadOlder(id: string): Promise<void> {
   const cursor = cached(id)?.older;
-  if (cursor) merge(id, { kind: 'older', cursor, page: await fetchMessages(id, { cursor }) });
+  if (cursor) merge(id, { kind: 'older', cursor, page: await loadMessagePage(id, { cursor }) });
 }
 
 /** Fetches what the socket didn't bring. */
@@ -46,7 +49,7 @@ export async function catchUp(id: string): Promise<void> {
   for (let pages = 0; pages < MOST_MISSED_PAGES; pages += 1) {
     const after = cached(id)?.through ?? null;
     if (after === null) break;
-    const page = await fetchMessages(id, { after_seq: after }).catch(nullIfLost);
+    const page = await loadMessagePage(id, { after_seq: after }).catch(nullIfLost);
     if (!page) return forgetChat(id);
     merge(id, { kind: 'missed', after, page });
     if (!page.next) return;

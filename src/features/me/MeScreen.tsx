@@ -1,10 +1,7 @@
-import type { OwnProfile } from '@contract/profiles';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { signOutHere } from '@/api/auth';
 import { useMe } from '@/api/profiles';
-import { askToConfirm } from '@/components/overlay/dialogs';
 import { Row, RowGroup } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { QueryView } from '@/components/state/QueryView';
@@ -17,11 +14,6 @@ import { OwnCard } from './OwnCard';
 export function MeScreen(): ReactElement {
   const t = useStrings(meStrings);
   const query = useMe();
-
-  async function confirmSignOut({ email }: OwnProfile): Promise<void> {
-    const question = { title: t('signOut.title'), message: t('signOut.message', { email }) };
-    if (await askToConfirm({ ...question, confirmLabel: t('signOut.label'), danger: true })) await signOutHere();
-  }
 
   return (
     <Screen header="tab" title={t('title')}>
@@ -38,15 +30,6 @@ export function MeScreen(): ReactElement {
                   ))}
               </RowGroup>
             ))}
-            <RowGroup title={t('groups.account')}>
-              <Row
-                danger
-                title={t('signOut.label')}
-                icon="log-out-outline"
-                trailing={null}
-                onPress={() => confirmSignOut(me)}
-              />
-            </RowGroup>
           </>
         )}
       </QueryView>

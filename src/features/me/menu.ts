@@ -21,6 +21,7 @@ export const ME_MENU: { title: TextKey; rows: MenuRow[] }[] = [
       { label: 'rows.plans', icon: 'calendar-outline', href: '/my-plans' },
       { label: 'rows.communities', icon: 'people-circle-outline', href: '/communities' },
       { label: 'rows.readings', icon: 'sparkles-outline', href: '/readings' },
+      { label: 'rows.connections', icon: 'people-outline', href: '/connections' },
     ],
   },
   {
@@ -28,6 +29,7 @@ export const ME_MENU: { title: TextKey; rows: MenuRow[] }[] = [
     rows: [
       { label: 'rows.editProfile', icon: 'person-outline', href: '/edit-profile' },
       { label: 'rows.signs', icon: 'planet-outline', href: '/signs' },
+      { label: 'rows.settings', icon: 'settings-outline', href: '/settings' },
     ],
   },
 ];

@@ -8,6 +8,7 @@ import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import { ErrorState, LoadingState } from '@/components/state/States';
 import { ChatSync } from '@/features/chat/ChatSync';
+import { NoticeSync } from '@/features/inbox/NoticeSync';
 import { useStrings } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 
@@ -28,6 +29,7 @@ export function MemberGate(): ReactElement {
     return (
       <>
         <ChatSync />
+        <NoticeSync />
         <Stack screenOptions={{ headerShown: false }} />
       </>
     );

@@ -57,7 +57,7 @@ test('another account gets nothing of what was saved', async () => {
 });
 
 test('signing out tells the server and leaves nothing on the device', async () => {
-  const app = await openApp('/me');
+  const app = await openApp('/settings');
   await press(/Sign out/);
   fireEvent.press(screen.getByLabelText('Sign out'));
   await pass(2000);

@@ -2,6 +2,7 @@ import { defineStrings } from '..';
 
 export const discoverStrings = defineStrings('discover', {
   title: 'Discover',
+  segments: { plans: 'Plans', communities: 'Communities', people: 'People' },
   thisWeek: 'Plans this week near {{city}}',
   myPlans: 'My plans',
   empty: {

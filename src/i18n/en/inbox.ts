@@ -2,9 +2,9 @@ import { defineStrings } from '..';
 
 export const inboxStrings = defineStrings('inbox', {
   title: 'Inbox',
-  open: 'Open',
+  appName: 'Local Plans',
+  newMessage: 'Sent you a message',
   unread: 'New',
-  switches: 'Notification settings',
   channel: 'Plans and messages',
   age: {
     now: 'Just now',

@@ -23,6 +23,7 @@ import {
 } from './sample-city';
 import { SAMPLE_COMMUNITIES } from './sample-communities';
 import { addSampleCommunities } from './sample-communities.service';
+import { addSampleConnections } from './sample-connections.service';
 import { approvePhoto, findSampleCommunities, findSampleId, hasPlanStarting, showSamples } from './samples.queries';
 
 async function addSampleMember(ctx: Context, name: SampleName, index: number): Promise<void> {
@@ -104,5 +105,6 @@ export async function prepareSampleCity(ctx: Context): Promise<void> {
   for (const [index, name] of (Object.keys(SAMPLE_MEMBERS) as SampleName[]).entries())
     await addSampleMember(ctx, name, index);
   await addSampleCommunities(ctx).catch((err: unknown) => ctx.log.warn({ err }, 'sample communities skipped'));
+  await addSampleConnections(ctx).catch((err: unknown) => ctx.log.warn({ err }, 'sample connections skipped'));
   await renewSamplePlans(ctx);
 }

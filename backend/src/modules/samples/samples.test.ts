@@ -30,6 +30,14 @@ test('there is a community of each join mode, with members, a chat and a plan, a
   }
 });
 
+test('Marta has a connection with a chat, and one that waits for her', async () => {
+  const marta = await signUp(server, { email: 'marta@example.com' });
+  expect((await dataOf(marta.get('/connections'))).map(({ status }) => status).sort()).toEqual(['accepted', 'pending']);
+  expect(await dataOf(marta.get('/conversations'))).toContainEqual(
+    expect.objectContaining({ type: 'direct', title: 'Farid' }),
+  );
+});
+
 test('each sample plan is in the coming week once, however long the server was off', async () => {
   for (const hours of [0, 0, 24 * 40]) {
     server.setClock(hoursAhead(hours));

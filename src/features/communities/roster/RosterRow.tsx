@@ -1,6 +1,5 @@
 import type { CommunityDetail, Membership, RosterEntry, RosterMove } from '@contract/communities';
 import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,7 +9,6 @@ import { IconButton } from '@/components/IconButton';
 import { askToChoose, askToConfirm } from '@/components/overlay/dialogs';
 import { toast, toastFailure } from '@/components/overlay/Toast';
 import { Tag } from '@/components/Tag';
-import { Tappable } from '@/components/Tappable';
 import { PersonRow } from '@/features/plans/detail/PersonRow';
 import { useOnline } from '@/hooks/useOnline';
 import { useStrings } from '@/i18n';
@@ -79,7 +77,7 @@ export function RosterRow({ community, entry }: { community: CommunityDetail; en
   return (
     <View style={styles.entry}>
       <View style={styles.line}>
-        <Tappable role="link" onPress={() => router.push(`/people/${entry.id}`)} style={styles.grow}>
+        <View style={styles.grow}>
           <PersonRow
             member={entry}
             trailing={
@@ -90,7 +88,7 @@ export function RosterRow({ community, entry }: { community: CommunityDetail; en
               )
             }
           />
-        </Tappable>
+        </View>
         {entry.status === 'active' ? menu : moves.length === 1 && buttons}
       </View>
       {entry.status === 'requested' && <View style={styles.line}>{buttons}</View>}

@@ -1,6 +1,5 @@
 import type { PlanDetail } from '@contract/plans';
-import { useIsFocused } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 
 import { usePlan } from '@/api/plans';
 import { RowGroup } from '@/components/Row';
@@ -12,6 +11,7 @@ import { ChatButton } from '@/features/chat/ChatButton';
 import { PlanReadings } from '@/features/reading/PlanReadings';
 import { useStrings } from '@/i18n';
 import { planStrings } from '@/i18n/en/plans';
+import { offerNotifications } from '@/notifications/offerNotifications';
 
 import { isGoing, isOver, phaseOf, useStanding } from '../standing';
 import { HostActions } from './HostActions';
@@ -25,7 +25,7 @@ import { WaitingRequests } from './WaitingRequests';
 
 export function PlanScreen({ id }: { id: string }): ReactElement {
   const t = useStrings(planStrings);
-  const query = usePlan(id, { watch: useIsFocused() });
+  const query = usePlan(id);
   const shown = isRefusal(query.error) ? undefined : query.data;
   return (
     <Screen title={t('detail.title')} footer={shown && mainAction(shown)}>
@@ -43,6 +43,9 @@ function PlanBody({ plan }: { plan: PlanDetail }): ReactElement {
   const t = useStrings(planStrings);
   const standing = useStanding(plan);
   const live = !isOver(phaseOf(plan));
+  useEffect(() => {
+    if (standing === 'host' || standing === 'requested') void offerNotifications();
+  }, [standing]);
   return (
     <>
       <PlanHeading plan={plan} />
