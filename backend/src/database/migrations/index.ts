@@ -7,6 +7,7 @@ import { chatScript } from './045-chat';
 import { communitiesScript } from './055-communities';
 import { peopleScript } from './070-people';
 import { reportsScript } from './080-reports';
+import { heldTextsScript } from './085-held-texts';
 
 /** Run in the order of their names. A released script is never edited: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -19,4 +20,5 @@ export const MIGRATIONS: Record<string, string> = {
   '055-communities': communitiesScript,
   '070-people': peopleScript,
   '080-reports': reportsScript,
+  '085-held-texts': heldTextsScript,
 };

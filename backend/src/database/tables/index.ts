@@ -1,6 +1,7 @@
 import type { ChatTables } from './chat';
 import type { CommunityTables } from './communities';
 import type { ConnectionTables } from './connections';
+import type { HeldTextTables } from './held-texts';
 import type { MemberTables } from './members';
 import type { NoticeTables } from './notices';
 import type { PlanTables } from './plans';
@@ -10,6 +11,7 @@ import type { ReportTables } from './reports';
 export type Tables = ChatTables &
   CommunityTables &
   ConnectionTables &
+  HeldTextTables &
   MemberTables &
   NoticeTables &
   PlanTables &
