@@ -10,6 +10,8 @@ export interface ServerEvents {
   'message:refused': (refusal: MessageRefusal) => void;
   'chat:changed': (change: ChatChange) => void;
   'notice:new': (notice: NewNotice) => void;
+  /** To a photo's owner, once it is approved or rejected. */
+  'photo:reviewed': (payload: { id: string }) => void;
   'reading:ready': (payload: { id: string }) => void;
 }
 

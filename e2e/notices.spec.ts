@@ -34,7 +34,7 @@ test('Settings keeps the switches, and signs out', async ({ server, openAs }) =>
 
   await page.goBack();
   await button(page, 'Sign out').click();
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await expect(page).toHaveURL(/welcome/);
   await expect.poll(async () => (await member.get('/me')).status).toBe(401);
 });

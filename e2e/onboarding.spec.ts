@@ -78,6 +78,7 @@ test('the last steps say what is missing, and keep what was typed', async ({ ser
   await pickFiles(page, await plainPhoto());
   await expect(page.getByRole('button', { name: /^Photo 1/ })).toBeEnabled();
   await press(page, 'Finish');
+  await press(page, 'Skip for now');
   await expect(page).toHaveURL(/\/app\/discover$/);
 });
 

@@ -12,6 +12,7 @@ import { placeRoutes } from './modules/places/places.routes';
 import { planRoutes } from './modules/plans/plans.routes';
 import { profileRoutes } from './modules/profiles/profiles.routes';
 import { readingRoutes } from './modules/readings/readings.routes';
+import { verificationRoutes } from './modules/verification/verification.routes';
 import { route, type Route } from './shared/http/route';
 import { Refusal } from './shared/refusal';
 
@@ -29,6 +30,7 @@ export const ROUTES: Route[] = [
   ...placeRoutes,
   ...profileRoutes,
   ...photoRoutes,
+  ...verificationRoutes,
   ...noticeRoutes,
   ...discoverRoutes,
   ...connectionRoutes,

@@ -53,5 +53,6 @@ export async function signUpThroughScreens(page: Page, name: string, birthDate: 
   await expect(page.getByRole('button', { name: /^Photo 1/ })).toBeEnabled();
   await textbox(page, 'Your answer').fill('A long walk and a late lunch.');
   await press(page, 'Finish');
+  await press(page, 'Skip for now');
   await expect(page).toHaveURL(/\/app\/discover$/);
 }

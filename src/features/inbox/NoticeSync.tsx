@@ -27,6 +27,7 @@ export function NoticeSync(): null {
 
   useEffect(() => notifier.register((link) => router.push(link)), []);
   useServerEvent('connect', () => refresh(Object.keys(TOPICS) as NoticeTopic[]));
+  useServerEvent('photo:reviewed', () => refresh(['account', 'plans', 'communities']));
 
   useServerEvent('notice:new', ({ id, topic, text, link }) => {
     refresh([topic]);

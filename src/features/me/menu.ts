@@ -29,6 +29,7 @@ export const ME_MENU: { title: TextKey; rows: MenuRow[] }[] = [
     rows: [
       { label: 'rows.editProfile', icon: 'person-outline', href: '/edit-profile' },
       { label: 'rows.signs', icon: 'planet-outline', href: '/signs' },
+      { label: 'rows.verification', icon: 'shield-checkmark-outline', href: '/verification' },
       { label: 'rows.settings', icon: 'settings-outline', href: '/settings' },
     ],
   },

@@ -24,3 +24,4 @@ export { ReadingsScreen } from '@/features/reading/ReadingsScreen';
 export { NotificationsScreen } from '@/features/settings/NotificationsScreen';
 export { SettingsScreen } from '@/features/settings/SettingsScreen';
 export { SignsScreen } from '@/features/signs/SignsScreen';
+export { VerificationScreen } from '@/features/verification/VerificationScreen';

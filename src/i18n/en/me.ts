@@ -12,6 +12,7 @@ export const meStrings = defineStrings('me', {
     connections: 'Connections',
     editProfile: 'Edit profile',
     signs: 'Your signs',
+    verification: 'Verification',
     settings: 'Settings',
   },
 });

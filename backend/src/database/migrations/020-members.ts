@@ -47,6 +47,7 @@ export const membersScript = /* sql */ `
     geohash5 text collate "C" check (length(geohash5) = 5),
     timezone text,
     verification text not null default 'none' check (verification in ('none', 'pending', 'verified', 'rejected')),
+    verified_at timestamptz(3),
     is_sample boolean not null default false
   );
   create index on profiles (user_id) where is_sample;
@@ -54,12 +55,15 @@ export const membersScript = /* sql */ `
   create table photos (
     id uuid primary key,
     user_id uuid not null references users on delete cascade,
-    purpose text not null check (purpose in ('profile', 'plan', 'cover')),
+    purpose text not null check (purpose in ('profile', 'plan', 'cover', 'selfie')),
     position integer not null default 0,
     moderation text not null default 'pending' check (moderation in ('pending', 'approved', 'rejected')),
+    -- Set while a pending photo waits for staff, and not for the classifier.
+    held_for text check (held_for in ('doubtful', 'unscreened', 'comparison')),
     created_at timestamptz(3) not null default now()
   );
   create index on photos (user_id, purpose, position);
+  create index on photos (created_at) where moderation = 'pending';
 
   create table blocks (
     blocker_id uuid not null references users on delete cascade,

@@ -6,6 +6,9 @@ import type { AccountStatus, VerificationStatus } from '../../../../contract/pro
 import type { Sign } from '../../../../contract/zodiac';
 import type { DefaultedInstant, Instant, Moderation } from './columns';
 
+export type StoredPurpose = PhotoPurpose | 'selfie';
+export type HoldReason = 'doubtful' | 'unscreened' | 'comparison';
+
 export interface MemberTables {
   users: {
     id: Generated<string>;
@@ -42,12 +45,14 @@ export interface MemberTables {
     geohash5: string | null;
     timezone: string | null;
     verification: Generated<VerificationStatus>;
+    verified_at: Instant | null;
     is_sample: Generated<boolean>;
   };
   photos: {
     id: string;
     user_id: string;
-    purpose: PhotoPurpose;
+    purpose: StoredPurpose;
+    held_for: HoldReason | null;
     position: Generated<number>;
     moderation: Generated<PhotoModeration>;
     created_at: DefaultedInstant;

@@ -1,12 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Insertable } from 'kysely';
+
 import { PROFILE_LIMITS } from '../../../../contract/limits';
 import type { Photo, PhotoPurpose } from '../../../../contract/photos';
+import type { Tables } from '../../database/tables';
 import { transact, type Context } from '../../shared/context';
 import type { JobKind } from '../../shared/jobs/job';
 import { conflict, invalid, missing } from '../../shared/refusal';
 import type { Viewer } from '../auth/viewer';
 import { lockProfile, recheckCompleteness } from '../profiles/profiles.queries';
+import { dropUnbackedBadge } from '../verification/verification.queries';
 import {
   deletePhotoRows,
   findProfilePhotos,
@@ -19,6 +23,8 @@ import { reEncode, type Renditions } from './re-encode';
 
 type Size = keyof Renditions;
 const SIZES: Size[] = ['full', 'thumb'];
+
+export const SCREEN_PHOTO: JobKind<{ id: string }> = { name: 'screen-photo', retries: 1, retrySeconds: 2 };
 
 export const REMOVE_PHOTO_FILES: JobKind<{ id: string }> = {
   name: 'remove-photo-files',
@@ -43,15 +49,22 @@ async function nextProfilePosition(ctx: Context, userId: string): Promise<number
   return (photos.at(-1)?.position ?? 0) + 1;
 }
 
-export async function addPhoto(ctx: Context, userId: string, upload: Buffer, purpose: PhotoPurpose): Promise<Photo> {
-  const renditions = await reEncode(upload);
+type PhotoFacts = Omit<Insertable<Tables['photos']>, 'id' | 'created_at'>;
+
+/** Writes the files, then the row that `describe` gives inside the same transaction. If that fails, no file is left. */
+export async function storePhoto(
+  ctx: Context,
+  renditions: Renditions,
+  describe: (ctx: Context) => Promise<PhotoFacts>,
+): Promise<Photo> {
   const id = randomUUID();
   try {
     await Promise.all(SIZES.map((size) => ctx.files.write(fileKey(id, size), renditions[size])));
     return await transact(ctx, async (ctx) => {
-      const position = purpose === 'profile' ? await nextProfilePosition(ctx, userId) : 0;
-      const photo = await insertPhoto(ctx.db, { id, user_id: userId, purpose, position, created_at: ctx.now() });
-      await recheckCompleteness(ctx.db, userId);
+      const facts = await describe(ctx);
+      const photo = await insertPhoto(ctx.db, { ...facts, id, created_at: ctx.now() });
+      await recheckCompleteness(ctx.db, facts.user_id);
+      if (!facts.held_for) await ctx.jobs.add(ctx, SCREEN_PHOTO, [{ id }]);
       return photo;
     });
   } catch (error) {
@@ -60,9 +73,20 @@ export async function addPhoto(ctx: Context, userId: string, upload: Buffer, pur
   }
 }
 
+export async function addPhoto(ctx: Context, user_id: string, upload: Buffer, purpose: PhotoPurpose): Promise<Photo> {
+  return storePhoto(ctx, await reEncode(upload), async (ctx) => {
+    return { user_id, purpose, position: purpose === 'profile' ? await nextProfilePosition(ctx, user_id) : 0 };
+  });
+}
+
+/** With no check of who is asking. */
+export function photoBytes(ctx: Context, photoId: string, size: Size): Promise<Buffer> {
+  return ctx.files.read(fileKey(photoId, size));
+}
+
 export async function readPhoto(ctx: Context, viewer: Viewer, photoId: string, size: Size): Promise<Buffer> {
   if (!(await mayViewPhoto(ctx.db, viewer.id, photoId))) throw missing('photo');
-  return ctx.files.read(fileKey(photoId, size));
+  return photoBytes(ctx, photoId, size);
 }
 
 export async function checkOwnPhoto(
@@ -96,6 +120,7 @@ export function removeOwnPhoto(ctx: Context, viewer: Viewer, photoId: string): P
       throw conflict('last_photo', 'A profile needs one photo. Add another before you remove this one.');
     }
     await discardPhotos(ctx, [photoId]);
+    await dropUnbackedBadge(ctx.db, viewer.id);
   });
 }
 

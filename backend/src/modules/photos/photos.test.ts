@@ -1,9 +1,12 @@
+import { randomUUID } from 'node:crypto';
+
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 
-import { dataOf } from '../../testing/client';
-import { newMember, plainPhoto, signUp } from '../../testing/scenes';
+import { dataOf, nextEvent } from '../../testing/client';
+import { eventually, newMember, plainPhoto, signUp } from '../../testing/scenes';
 import { serverForSuite } from '../../testing/suite';
+import { SCREEN_PHOTO } from './photos.service';
 
 const server = serverForSuite();
 
@@ -18,20 +21,48 @@ test('a sideways photo with a position is served upright, with no metadata', asy
   expect([served.width, served.height, served.exif, served.orientation]).toEqual([100, 200, undefined, undefined]);
 });
 
-test('a photo that waits for review is for its owner only', async () => {
-  const [owner, other] = [await newMember(server), await newMember(server)];
-  const [{ id, url }] = (await dataOf(owner.get('/me'))).photos;
-  const seen = async () => [
-    (await owner.fetch(url)).status,
-    (await other.fetch(url)).status,
-    (await other.get(`/users/${owner.id}`)).data.photos.length,
-  ];
+test('a photo is for its owner only until screening passes it', async () => {
+  const [owner, other] = [await signUp(server), await newMember(server)];
+  const reviewed = nextEvent(await owner.connect(), 'photo:reviewed');
+  const { id, moderation } = await dataOf(owner.upload('/photos', await plainPhoto()));
+  expect([moderation, await reviewed]).toEqual(['pending', { id }]);
+  expect((await dataOf(owner.get('/me'))).photos).toMatchObject([{ moderation: 'approved' }]);
 
-  await server.ownerSql(`update photos set moderation = 'pending' where id = '${id}'`);
-  expect(await seen()).toEqual([200, 404, 0]);
-  await server.ownerSql(`update photos set moderation = 'approved' where id = '${id}'`);
-  expect(await seen()).toEqual([200, 200, 1]);
-  expect((await fetch(server.url + url)).status).toBe(401);
+  const [{ url }] = (
+    await eventually(async () => (await dataOf(owner.get(`/users/${other.id}`))).photos[0] && dataOf(other.get('/me')))
+  ).photos;
+  expect([(await owner.fetch(url)).status, (await fetch(server.url + url)).status]).toEqual([200, 401]);
+  await server.ownerSql(
+    `update photos set moderation = 'pending', held_for = 'doubtful' where user_id = '${other.id}'`,
+  );
+  expect([(await other.fetch(url)).status, (await owner.fetch(url)).status]).toEqual([200, 404]);
+  expect((await dataOf(owner.get(`/users/${other.id}`))).photos).toEqual([]);
+});
+
+test('a photo that screening fails on waits for staff', async () => {
+  const [owner, id] = [await signUp(server), randomUUID()];
+  await server.ownerSql(`insert into photos (id, user_id, purpose) values ('${id}', '${owner.id}', 'profile')`);
+  await server.ctx.jobs.add(server.ctx, SCREEN_PHOTO, [{ id }]);
+  const held = await eventually(
+    async () =>
+      (await server.ownerSql(`select moderation, held_for from photos where id = '${id}' and held_for is not null`))[0],
+  );
+  expect(held).toEqual({ moderation: 'pending', held_for: 'unscreened' });
+});
+
+test.each([
+  ['a CMYK JPEG', (image) => image.toColourspace('cmyk').jpeg()],
+  ['a PNG with alpha', (image) => image.ensureAlpha(0.5).png()],
+  ['a WebP', (image) => image.webp()],
+  ['a GIF', (image) => image.gif()],
+  ['48 megapixels', (image) => image.resize(8000, 6000).jpeg()],
+])('%s is served as an RGB JPEG', async (_, convert) => {
+  const member = await signUp(server);
+  const { url } = await dataOf(member.upload('/photos', await convert(sharp(await plainPhoto())).toBuffer()));
+  expect(await sharp(await (await member.fetch(url)).arrayBuffer()).metadata()).toMatchObject({
+    format: 'jpeg',
+    channels: 3,
+  });
 });
 
 test.each([
@@ -39,6 +70,8 @@ test.each([
   ['nothing', async () => Buffer.alloc(0), 'not_a_photo'],
   ['SVG', async () => Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'), 'not_a_photo'],
   ['half a JPEG', async () => (await plainPhoto(900, 900)).subarray(0, 2000), 'damaged_photo'],
+  ['a broken HEIC', async () => Buffer.from('\0\0\0\x18ftypheic and no more'), 'not_a_photo'],
+  ['65 megapixels', () => plainPhoto(8100, 8100), 'too_large'],
   ['26 MB', async () => Buffer.alloc(26 * 1024 * 1024), 'too_large'],
 ])('%s is refused', async (_, bytes, code) => {
   expect((await (await signUp(server)).upload('/photos', await bytes())).error?.code).toBe(code);

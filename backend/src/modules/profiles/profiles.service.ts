@@ -48,7 +48,7 @@ export function suggestSignsFor(ctx: Context, birth: SignSuggestionBody): SignSu
 }
 
 export async function showOwnProfile(ctx: Context, viewer: Viewer): Promise<OwnProfile> {
-  const { user_id, sun_sign_chosen, is_sample, ...profile } = await findOwnProfile(ctx.db, viewer.id);
+  const { user_id, sun_sign_chosen, verified_at, is_sample, ...profile } = await findOwnProfile(ctx.db, viewer.id);
   const placeOf = (id: number | null): OwnProfile['city'] => (id && ctx.places.byId(id)) || null;
   return {
     ...profile,
