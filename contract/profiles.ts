@@ -93,6 +93,8 @@ export interface OwnProfile {
   id: string;
   email: string;
   status: AccountStatus;
+  /** Staff's words, while the account is suspended. */
+  suspension_reason: string | null;
   is_staff: boolean;
   /** Every required field is set and there is a photo. Until then the member is invisible. */
   complete: boolean;

@@ -1,3 +1,4 @@
+import { accountJobs } from './modules/account/account.jobs';
 import { noticeJobs } from './modules/notices/notices.jobs';
 import { photoJobs } from './modules/photos/photos.jobs';
 import { readingJobs } from './modules/readings/readings.jobs';
@@ -8,6 +9,7 @@ import { upkeepJobs } from './shared/upkeep.jobs';
 export const JOBS: JobHandler[] = [
   // A line for each module.
   ...upkeepJobs,
+  ...accountJobs,
   ...noticeJobs,
   ...photoJobs,
   ...readingJobs,

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 
+import { accountRoutes } from './modules/account/account.routes';
 import { signInRoutes } from './modules/auth/auth.routes';
 import { catalogRoutes } from './modules/catalog/catalog.routes';
 import { chatRoutes } from './modules/chat/chat.routes';
@@ -13,6 +14,7 @@ import { planRoutes } from './modules/plans/plans.routes';
 import { profileRoutes } from './modules/profiles/profiles.routes';
 import { readingRoutes } from './modules/readings/readings.routes';
 import { verificationRoutes } from './modules/verification/verification.routes';
+import { supportRoutes } from './modules/support/support.routes';
 import { route, type Route } from './shared/http/route';
 import { Refusal } from './shared/refusal';
 
@@ -26,6 +28,8 @@ const health = route('GET /health', { access: 'anyone' }, async ({ ctx }) => {
 export const ROUTES: Route[] = [
   health,
   ...signInRoutes,
+  ...accountRoutes,
+  ...supportRoutes,
   ...catalogRoutes,
   ...placeRoutes,
   ...profileRoutes,

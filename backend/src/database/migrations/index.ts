@@ -1,4 +1,5 @@
 import { appRoleScript } from './010-app-role';
+import { supportScript } from './085-support';
 import { membersScript } from './020-members';
 import { plansScript } from './030-plans';
 import { readingsScript } from './040-readings';
@@ -21,4 +22,5 @@ export const MIGRATIONS: Record<string, string> = {
   '070-people': peopleScript,
   '080-reports': reportsScript,
   '085-held-texts': heldTextsScript,
+  '085-support': supportScript,
 };

@@ -6,6 +6,7 @@ import type { MemberTables } from './members';
 import type { NoticeTables } from './notices';
 import type { PlanTables } from './plans';
 import type { ReadingTables } from './readings';
+import type { SupportTables } from './support';
 import type { ReportTables } from './reports';
 
 export type Tables = ChatTables &
@@ -15,5 +16,6 @@ export type Tables = ChatTables &
   MemberTables &
   NoticeTables &
   PlanTables &
+  SupportTables &
   ReadingTables &
   ReportTables;

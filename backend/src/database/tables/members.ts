@@ -19,6 +19,7 @@ export interface MemberTables {
     listed: GeneratedAlways<boolean>;
     created_at: DefaultedInstant;
     deleted_at: Instant | null;
+    suspension_reason: string | null;
   };
   sign_in_codes: { email: string; code_hash: string; tries: number; expires_at: Instant };
   sessions: { token_hash: string; user_id: string; created_at: DefaultedInstant };

@@ -1,0 +1,63 @@
+import { PAGE_SIZE } from '../../../../contract/limits';
+import type { NewTicketBody, Ticket, TicketThread } from '../../../../contract/support';
+import { transact, type Context } from '../../shared/context';
+import { instantAndId, pageOf, readCursor, type Listing } from '../../shared/paging';
+import { missing } from '../../shared/refusal';
+import { notify, type NoticeKind } from '../notices/notify';
+import { findOwnThread, findOwnTickets, insertReply, insertTicket, setTicketStatus } from './support.queries';
+
+const ANSWERED: NoticeKind = { name: 'ticket_answered', topic: 'account', mailSubject: 'Support has answered you' };
+
+export function openTicket(ctx: Context, userId: string, ticket: NewTicketBody): Promise<Ticket> {
+  return insertTicket(ctx.db, { ...ticket, user_id: userId, created_at: ctx.now(), updated_at: ctx.now() });
+}
+
+export async function listOwnTickets(ctx: Context, userId: string, cursor?: string): Promise<Listing<Ticket>> {
+  const tickets = await findOwnTickets(ctx.db, userId, readCursor(cursor, instantAndId));
+  return pageOf(tickets, PAGE_SIZE, ({ updated_at, id }) => [updated_at, id]);
+}
+
+export async function showOwnTicket(ctx: Context, userId: string, ticketId: string): Promise<TicketThread> {
+  const thread = await findOwnThread(ctx.db, userId, ticketId);
+  if (!thread) throw missing('ticket');
+  return thread;
+}
+
+/** Puts the ticket back in the staff's queue, even a closed one. */
+export function followUpTicket(ctx: Context, userId: string, ticketId: string, body: string): Promise<TicketThread> {
+  return transact(ctx, async (ctx) => {
+    if ((await setTicketStatus(ctx.db, ticketId, 'open', ctx.now())) !== userId) throw missing('ticket');
+    await insertReply(ctx.db, {
+      ticket_id: ticketId,
+      author_id: userId,
+      from_staff: false,
+      body,
+      created_at: ctx.now(),
+    });
+    return showOwnTicket(ctx, userId, ticketId);
+  });
+}
+
+export function answerTicket(ctx: Context, ticketId: string, staffId: string, body: string): Promise<void> {
+  return transact(ctx, async (ctx) => {
+    const memberId = await setTicketStatus(ctx.db, ticketId, 'answered', ctx.now());
+    if (!memberId) throw missing('ticket');
+    await insertReply(ctx.db, {
+      ticket_id: ticketId,
+      author_id: staffId,
+      from_staff: true,
+      body,
+      created_at: ctx.now(),
+    });
+    await notify(ctx, {
+      to: [memberId],
+      kind: ANSWERED,
+      link: `/support/${ticketId}`,
+      text: 'Support answered your message.',
+    });
+  });
+}
+
+export async function closeTicket(ctx: Context, ticketId: string): Promise<void> {
+  if (!(await setTicketStatus(ctx.db, ticketId, 'closed', ctx.now()))) throw missing('ticket');
+}

@@ -1,0 +1,1 @@
+export const DAYS_UNTIL_PURGE = 14;
