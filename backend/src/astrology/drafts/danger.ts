@@ -1,6 +1,7 @@
 import { plainWords } from './read-prompt';
 
-const SOMEONE = "(?:he|she|they|someone|somebody|(?:my|this|the|a) \\w+)(?:s|re| is| are| was| has| keeps?| just| will| might)*";
+const SOMEONE =
+  '(?:he|she|they|someone|somebody|(?:my|this|the|a) \\w+)(?:s|re| is| are| was| has| keeps?| just| will| might)*';
 
 const SELF_HARM = new RegExp(
   [

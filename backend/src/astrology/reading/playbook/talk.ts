@@ -25,7 +25,7 @@ function topicsOf(scene: Scene): Topic[] {
   return [pick(pools[0], 'interest'), pick(pools[1] ?? pools[0], 'interest', 1)];
 }
 
-function inProse(interest: Interest): string {
+export function inProse(interest: Interest): string {
   return interest === 'pilates' ? 'Pilates' : interest;
 }
 
