@@ -85,6 +85,8 @@ export interface OwnCommunity extends CommunitySummary {
 export interface CommunityDetail extends OwnCommunity {
   city_id: number;
   cover: Photo | null;
+  /** Null unless the viewer is an active member, and may see the owner. */
+  owner: MemberCard | null;
   /** Null unless the viewer is an active member. */
   conversation_id: string | null;
 }

@@ -12,6 +12,8 @@ export interface ServerEvents {
   'notice:new': (notice: NewNotice) => void;
   /** To a photo's owner, once it is approved or rejected. */
   'photo:reviewed': (payload: { id: string }) => void;
+  /** Saved copies may be out of date. It never says which, or why. */
+  'view:changed': () => void;
   'reading:ready': (payload: { id: string }) => void;
 }
 

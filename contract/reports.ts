@@ -41,7 +41,7 @@ export interface ReportSnapshot {
   /** The prompt's answer, the description or the message. */
   text: string;
   photo_ids: string[];
-  /** Oldest first: a message among its neighbours, or for a profile the end of its direct chat with the reporter. */
+  /** Oldest first: a message among its neighbours, or for a profile the last that its owner wrote to the reporter. */
   messages: SnapshotMessage[];
 }
 

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 
 import { accountRoutes } from './modules/account/account.routes';
 import { signInRoutes } from './modules/auth/auth.routes';
+import { blockRoutes } from './modules/blocks/blocks.routes';
 import { catalogRoutes } from './modules/catalog/catalog.routes';
 import { chatRoutes } from './modules/chat/chat.routes';
 import { communityRoutes } from './modules/communities/communities.routes';
@@ -15,6 +16,7 @@ import { profileRoutes } from './modules/profiles/profiles.routes';
 import { readingRoutes } from './modules/readings/readings.routes';
 import { verificationRoutes } from './modules/verification/verification.routes';
 import { supportRoutes } from './modules/support/support.routes';
+import { reportRoutes } from './modules/reports/reports.routes';
 import { route, type Route } from './shared/http/route';
 import { Refusal } from './shared/refusal';
 
@@ -38,6 +40,8 @@ export const ROUTES: Route[] = [
   ...noticeRoutes,
   ...discoverRoutes,
   ...connectionRoutes,
+  ...blockRoutes,
+  ...reportRoutes,
   ...planRoutes,
   ...chatRoutes,
   ...communityRoutes,

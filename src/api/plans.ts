@@ -28,6 +28,13 @@ export function savePlanForOffline(id: string): void {
   void queryClient.prefetchQuery({ ...planQuery(id), staleTime: SAVED_COPY_FRESH_MS });
 }
 
+/** A guest loses a plan's venue with its chat, so a copy that holds a lost chat must go. */
+export function forgetPlansWithChat(isLost: (chatId: string) => boolean, type?: 'inactive'): void {
+  for (const [queryKey, plan] of queryClient.getQueriesData<PlanDetail>({ queryKey: planKey('').slice(0, -1) })) {
+    if (plan?.conversation_id && isLost(plan.conversation_id)) void queryClient.resetQueries({ queryKey, type });
+  }
+}
+
 export function useOwnPlans(when: PlanPeriod): PagesQuery<OwnPlan> {
   return usePages({ queryKey: ownPlansKey, path: '/me/plans', params: { when }, persist: true });
 }

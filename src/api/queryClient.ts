@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryCache, QueryClient } from '@tanstack/react-query';
 
 import { SAVED_FOR_MS } from '@/storage/savedQueries';
 
@@ -14,6 +14,10 @@ declare module '@tanstack/react-query' {
 
 // Calls are always tried and never parked, so a screen can say that it is offline and no write happens late.
 export const queryClient = new QueryClient({
+  queryCache: new QueryCache({
+    // What the server no longer shows must not stay readable offline.
+    onError: ({ status }, query) => void (status === 404 && query.setState({ data: undefined })),
+  }),
   defaultOptions: {
     queries: {
       networkMode: 'always',

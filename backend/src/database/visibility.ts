@@ -24,15 +24,17 @@ export function mayViewMember(viewer: Who, other: Who): RawBuilder<boolean> {
     (select seen.listed from users seen where seen.id = ${other}) and ${notBlocked(viewer, other)}))`;
 }
 
-/**
- * For the table `plans`, under that name. A community's plans are for its members, unless anyone may join it.
- * Those who are going keep a plan that is under review.
- */
+/** For the table `plans`, under that name. A community's plans are for its members, unless anyone may join it. */
+function isPublishedTo(viewer: Who): RawBuilder<boolean> {
+  return sql`(plans.moderation = 'ok' and (plans.kind <> 'community' or ${belongsTo(viewer, sql`plans.community_id`)}
+    or (select home.join_mode = 'open' and home.moderation = 'ok' from communities home where home.id = plans.community_id)))`;
+}
+
+/** For the table `plans`, under that name. Those who are going keep a plan while it, or its host, is under review. */
 export function mayViewPlan(viewer: Who): RawBuilder<boolean> {
-  const inAudience = sql`(plans.kind <> 'community' or ${belongsTo(viewer, sql`plans.community_id`)}
-    or (select home.join_mode = 'open' and home.moderation = 'ok' from communities home where home.id = plans.community_id))`;
-  return sql`(${mayViewMember(viewer, sql`plans.host_id`)}
-    and ((plans.moderation = 'ok' and ${inAudience}) or ${isGoing(viewer)}))`;
+  return sql`(${notBlocked(viewer, sql`plans.host_id`)} and (plans.host_id = ${viewer}::uuid or (
+    select (host.listed and ${isPublishedTo(viewer)}) or (host.status = 'active' and ${isGoing(viewer)})
+    from users host where host.id = plans.host_id)))`;
 }
 
 /** For the table `plans`, under that name. */
@@ -54,4 +56,42 @@ export function belongsTo(member: Who, community: Who): RawBuilder<boolean> {
 /** For the table `communities`, under that name. Its members keep one that is under review. */
 export function mayViewCommunity(viewer: Who): RawBuilder<boolean> {
   return sql`(communities.moderation = 'ok' or ${belongsTo(viewer, sql`communities.id`)})`;
+}
+
+/**
+ * A query for each time (`id, via, met_at`) that the viewer came across someone through a plan or a connection.
+ * It reads only what outlasts a block, and the guests of a one-to-one plan never learn of each other.
+ */
+export function meetingsOf(viewer: Who): RawBuilder<unknown> {
+  return sql`select case when from_id = ${viewer} then to_id else from_id end as id, 'connection' as via, created_at as met_at
+      from connections where from_id = ${viewer} or to_id = ${viewer}
+    union all select plans.host_id, 'plan', asked.created_at
+      from plan_requests asked join plans on plans.id = asked.plan_id where asked.user_id = ${viewer}
+    union all select asked.user_id, 'plan', asked.created_at
+      from plan_requests asked join plans on plans.id = asked.plan_id where plans.host_id = ${viewer}
+    union all select theirs.user_id, 'plan', greatest(mine.joined_at, theirs.joined_at)
+      from conversation_members mine join conversation_members theirs using (conversation_id)
+      join conversations chat on chat.id = conversation_id join plans on plans.id = chat.plan_id
+      where mine.user_id = ${viewer} and theirs.user_id <> ${viewer} and plans.kind <> 'one_to_one'`;
+}
+
+/** The three below decide what may be reported or blocked: what the viewer can or once could see, blocks aside. */
+
+export function couldViewMember(viewer: Who, other: Who): RawBuilder<boolean> {
+  return sql`(select seen.listed or seen.id in (select id from (${meetingsOf(viewer)}) meeting)
+      or exists (select from reports where reporter_id = ${viewer} and subject_id = seen.id)
+    from users seen where seen.id = ${other})`;
+}
+
+/** For the table `plans`, under that name. */
+export function couldViewPlan(viewer: Who): RawBuilder<boolean> {
+  return sql`(((select host.listed from users host where host.id = plans.host_id) and ${isPublishedTo(viewer)})
+    or exists (select from plan_requests asked where asked.plan_id = plans.id and asked.user_id = ${viewer}))`;
+}
+
+/** For the table `communities`, under that name. */
+export function couldViewCommunity(viewer: Who): RawBuilder<boolean> {
+  return sql`(${mayViewCommunity(viewer)} or exists (
+    select from conversations chat join conversation_members seat on seat.conversation_id = chat.id
+    where chat.community_id = communities.id and seat.user_id = ${viewer}))`;
 }

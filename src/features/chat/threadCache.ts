@@ -2,6 +2,7 @@ import type { SentMessage, ChatSummary } from '@contract/chat';
 import type { UseQueryOptions } from '@tanstack/react-query';
 
 import { chatKey, loadMessagePage, nullIfLost, threadKey } from '@/api/chat';
+import { forgetPlansWithChat } from '@/api/plans';
 import { queryClient } from '@/api/queryClient';
 
 import { EMPTY_THREAD, mergeArrival, type Arrival, type Thread } from './merge';
@@ -59,6 +60,7 @@ export async function catchUp(id: string): Promise<void> {
 
 /** For a chat that the member no longer has. Their unsent messages stay. */
 export function forgetChat(id: string): void {
+  forgetPlansWithChat((chatId) => chatId === id);
   for (const queryKey of [threadKey(id), chatKey(id)]) {
     void queryClient.cancelQueries({ queryKey }, { revert: false });
     queryClient.setQueriesData({ queryKey }, null);
@@ -82,6 +84,7 @@ export function saveThreadForOffline({ id, last_message }: ChatSummary): void {
 /** Drops the saved copies of chats that were lost while the app was closed. */
 export function keepOnlyChats(chats: ChatSummary[]): void {
   const kept = new Set<unknown>(chats.map(({ id }) => id));
+  forgetPlansWithChat((chatId) => !kept.has(chatId), 'inactive');
   for (const queryKey of [threadKey(''), chatKey('')].map((key) => key.slice(0, -1))) {
     queryClient.removeQueries({ queryKey, type: 'inactive', predicate: (query) => !kept.has(query.queryKey.at(-1)) });
   }

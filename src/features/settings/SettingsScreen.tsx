@@ -23,6 +23,7 @@ export function SettingsScreen(): ReactElement {
       </RowGroup>
       <RowGroup title={t('groups.app')}>
         {link('rows.notifications', 'notifications-outline', '/settings/notifications')}
+        {link('rows.blocked', 'ban-outline', '/settings/blocked')}
       </RowGroup>
       <RowGroup title={t('groups.account')}>
         <SignOutRow />

@@ -9,6 +9,7 @@ import { Screen } from '@/components/Screen';
 import { ErrorState, LoadingState } from '@/components/state/States';
 import { ChatSync } from '@/features/chat/ChatSync';
 import { NoticeSync } from '@/features/inbox/NoticeSync';
+import { SafetySync } from '@/features/safety/SafetySync';
 import { useStrings } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 
@@ -29,6 +30,7 @@ export function MemberGate(): ReactElement {
     return (
       <>
         <ChatSync />
+        <SafetySync />
         <NoticeSync />
         <Stack screenOptions={{ headerShown: false }} />
       </>

@@ -7,6 +7,7 @@ export const settingsStrings = defineStrings('settings', {
     editProfile: 'Profile, photos and city',
     signs: 'Your signs',
     notifications: 'Notifications',
+    blocked: 'Blocked members',
   },
   signOut: {
     label: 'Sign out',

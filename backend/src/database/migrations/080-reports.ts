@@ -20,6 +20,12 @@ export const reportsScript = /* sql */ `
   create index on reports (subject_id);
   create index reports_queue on reports (urgent desc, created_at) where status = 'open';
 
+  -- An app drops its saved copies when its member's stamp changes. No row means 0.
+  create table view_stamps (
+    user_id uuid primary key references users on delete cascade,
+    stamp integer not null default 1
+  );
+
   -- Copies of a member's profile and plans go with the account. Copies of their messages stay, with no sender.
   create function purge_from_reports() returns trigger language plpgsql as $$ begin
     delete from reports where subject_id = old.id and target_type in ('profile', 'plan');

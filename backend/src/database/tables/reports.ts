@@ -5,6 +5,7 @@ import type { ReportSnapshot, ReportStatus, ReportTarget } from '../../../../con
 import type { DefaultedInstant, Instant, Json } from './columns';
 
 export interface ReportTables {
+  view_stamps: { user_id: string; stamp: Generated<number> };
   reports: {
     id: Generated<string>;
     reporter_id: string | null;

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { ChatChange } from '../../../../contract/chat';
 import type { Context } from '../../shared/context';
 import { tellMembers } from '../../socket/rooms';
+import { tellOfNewOverlap } from '../blocks/overlaps.service';
 import {
   deleteConversation,
   hasVacatedSeat,
@@ -35,7 +36,9 @@ export async function addToChat(
   { withHistory = true } = {},
 ): Promise<string> {
   const conversation_id = await openChat(ctx, chat);
-  announceChange(ctx, await takeSeat(ctx.db, { conversation_id, user_id: memberId }, withHistory, ctx.now()), 'joined');
+  const seats = await takeSeat(ctx.db, { conversation_id, user_id: memberId }, withHistory, ctx.now());
+  announceChange(ctx, seats, 'joined');
+  if (seats.length > 0 && chat.type !== 'direct') await tellOfNewOverlap(ctx, conversation_id, memberId);
   return conversation_id;
 }
 

@@ -5,9 +5,10 @@ import type { MembershipStatus } from '../../../../contract/communities-limits';
 import { PAGE_SIZE } from '../../../../contract/limits';
 import type { Database } from '../../database/connection';
 import type { Tables } from '../../database/tables';
-import { mayViewCommunity, photoPassed } from '../../database/visibility';
+import { mayViewCommunity, mayViewMember, photoPassed } from '../../database/visibility';
 import { chatIdFor } from '../chat/membership.queries';
 import { photoJson } from '../photos/photos.queries';
+import { memberCard } from '../profiles/member-card';
 import { communitySummaryColumns, waitingCountColumn } from './community-summary';
 
 export type CommunityRow = Selectable<Tables['communities']>;
@@ -59,6 +60,8 @@ export async function findCommunityDetail(
   const { rows } = await sql<CommunityDetail>`
     select ${communitySummaryColumns(viewerId)}, ${waitingCountColumn(viewerId)}, communities.city_id,
       (select ${photoJson} from photos where photos.id = communities.cover_id and ${photoPassed(viewerId)}) as cover,
+      case when own.status = 'active' and ${mayViewMember(viewerId, sql`communities.owner_id`)}
+        then ${memberCard(viewerId, sql`communities.owner_id`)} end as owner,
       ${chatIdFor(viewerId, 'community', sql`communities.id`)} as conversation_id
     from communities left join memberships own on own.community_id = communities.id and own.user_id = ${viewerId}
     where communities.id = ${communityId} and ${mayViewCommunity(viewerId)}`.execute(db);

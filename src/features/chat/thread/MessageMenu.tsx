@@ -3,16 +3,19 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 
 import { askToChoose, type Menu } from '@/components/overlay/dialogs';
+import { safetyOptions } from '@/features/safety/safetyOptions';
 import { useStrings } from '@/i18n';
 import { chatStrings } from '@/i18n/en/chat';
 
 import { HoldTarget } from './HoldTarget';
 
 /** What can be done about another member's message. Each option's value does it. */
-function optionsFor({ sender }: SentMessage): Menu<() => unknown>['options'] {
-  if (!sender.id) return [];
+function optionsFor({ id, sender }: SentMessage): Menu<() => unknown>['options'] {
+  const safety = safetyOptions({ type: 'message', id, member: sender });
+  if (!sender.id) return safety;
   return [
     { label: chatStrings.t('open.direct'), icon: 'person-outline', value: () => router.push(`/people/${sender.id}`) },
+    ...safety,
   ];
 }
 

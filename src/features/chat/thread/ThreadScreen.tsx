@@ -7,6 +7,7 @@ import { goBack } from '@/components/Header';
 import { Screen } from '@/components/Screen';
 import { EmptyState, ErrorState, LoadingState } from '@/components/state/States';
 import { Note } from '@/components/Tag';
+import { SafetyMenu } from '@/features/safety/SafetyMenu';
 import { useRefreshOnFocus } from '@/hooks/useRefreshOnFocus';
 import { useStrings } from '@/i18n';
 import { chatStrings } from '@/i18n/en/chat';
@@ -54,7 +55,22 @@ export function ThreadScreen({ id }: { id: string }): ReactElement {
       title={title}
       scroll={false}
       onBack={() => goBack('/chats')}
-      actions={chat && <SubjectButton chat={chat} />}
+      actions={
+        chat && (
+          <>
+            <SubjectButton chat={chat} />
+            {!!chat.member?.id && (
+              <SafetyMenu
+                title={title}
+                type="profile"
+                id={chat.member.id}
+                member={chat.member}
+                afterBlock={() => goBack('/chats')}
+              />
+            )}
+          </>
+        )
+      }
     >
       {chat?.type === 'plan' && !!chat.ref_id && <ReadingStrip planId={chat.ref_id} />}
       {hasLines ? (

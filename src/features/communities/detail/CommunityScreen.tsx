@@ -6,6 +6,8 @@ import { Screen } from '@/components/Screen';
 import { QueryView } from '@/components/state/QueryView';
 import { isRefusal } from '@/components/state/States';
 import { Note } from '@/components/Tag';
+import { OverlapNote } from '@/features/safety/OverlapNote';
+import { SafetyMenu } from '@/features/safety/SafetyMenu';
 import { useStrings } from '@/i18n';
 import { communityStrings } from '@/i18n/en/communities';
 import { useServerEvent } from '@/realtime/events';
@@ -29,7 +31,14 @@ export function CommunityScreen({ id }: { id: string }): ReactElement {
   return (
     <Screen
       title={t('detail.title')}
-      actions={shown && <CommunityActions community={shown} />}
+      actions={
+        shown && (
+          <>
+            <CommunityActions community={shown} />
+            <SafetyMenu title={shown.name} type="community" id={id} member={shown.owner} />
+          </>
+        )
+      }
       footer={shown && <CommunityFooter community={shown} />}
     >
       <QueryView query={query}>{(community) => <CommunityBody community={community} />}</QueryView>
@@ -45,6 +54,7 @@ function CommunityBody({ community }: { community: CommunityDetail }): ReactElem
       {community.under_review && <Note tone="warning" icon="eye-off-outline" label={t('detail.review')} />}
       {community.membership?.status === 'active' ? (
         <>
+          <OverlapNote type="community" id={community.id} />
           {community.waiting_count > 0 && <JoinRequests community={community} />}
           <CommunityPlans community={community} />
           <CommunityMembers community={community} />

@@ -2,6 +2,7 @@ import type { PlanDetail } from '@contract/plans';
 import { useEffect, type ReactElement } from 'react';
 
 import { usePlan } from '@/api/plans';
+import { goBack } from '@/components/Header';
 import { RowGroup } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { QueryView } from '@/components/state/QueryView';
@@ -9,6 +10,8 @@ import { isRefusal } from '@/components/state/States';
 import { Text } from '@/components/Text';
 import { ChatButton } from '@/features/chat/ChatButton';
 import { PlanReadings } from '@/features/reading/PlanReadings';
+import { OverlapNote } from '@/features/safety/OverlapNote';
+import { SafetyMenu } from '@/features/safety/SafetyMenu';
 import { useStrings } from '@/i18n';
 import { planStrings } from '@/i18n/en/plans';
 import { offerNotifications } from '@/notifications/offerNotifications';
@@ -28,7 +31,11 @@ export function PlanScreen({ id }: { id: string }): ReactElement {
   const query = usePlan(id);
   const shown = isRefusal(query.error) ? undefined : query.data;
   return (
-    <Screen title={t('detail.title')} footer={shown && mainAction(shown)}>
+    <Screen
+      title={t('detail.title')}
+      actions={shown && <SafetyMenu title={shown.title} type="plan" id={id} member={shown.host} afterBlock={goBack} />}
+      footer={shown && mainAction(shown)}
+    >
       <QueryView query={query}>{(plan) => <PlanBody plan={plan} />}</QueryView>
     </Screen>
   );
@@ -50,6 +57,7 @@ function PlanBody({ plan }: { plan: PlanDetail }): ReactElement {
     <>
       <PlanHeading plan={plan} />
       {isGoing(standing) && <PlanNotice plan={plan} />}
+      {isGoing(standing) && <OverlapNote type="plan" id={plan.id} />}
       <PlanFacts plan={plan} />
       {live && standing === 'host' && <WaitingRequests plan={plan} />}
       {isGoing(standing) && <PlanReadings plan={plan} />}

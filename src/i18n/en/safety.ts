@@ -1,0 +1,55 @@
+import { defineStrings } from '..';
+
+export const safetyStrings = defineStrings('safety', {
+  more: 'Report or block',
+  report: {
+    profile: 'Report profile',
+    message: 'Report message',
+    plan: 'Report plan',
+    community: 'Report community',
+    reason: 'What’s wrong?',
+    chooseReason: 'Choose a reason.',
+    note: 'Anything to add? (optional)',
+    private: 'Only our staff read this. They never say who reported.',
+    emergency: 'If anyone is in danger, call your local emergency services now. Reports aren’t read instantly.',
+    send: 'Send report',
+    sent: 'Report sent',
+    thanks: 'Thank you. Our staff will look at it.',
+    offer: 'You can also block {{name}}, so that you no longer see each other.',
+    done: 'Done',
+  },
+  block: {
+    label: 'Block {{name}}',
+    title: 'Block {{name}}?',
+    message:
+      'You won’t see each other’s profile, plans or messages. Any connection ends, and you leave each other’s plans. We won’t say that you blocked them.',
+    confirm: 'Block',
+    done: '{{name}} is blocked',
+  },
+  unblock: {
+    label: 'Unblock',
+    title: 'Unblock {{name}}?',
+    message: 'You’ll be able to see each other again. Connections and plans that the block ended don’t come back.',
+  },
+  blocked: {
+    title: 'Blocked members',
+    emptyTitle: 'Nobody is blocked',
+    emptyMessage: 'You can block someone from the menu on their profile.',
+  },
+  met: {
+    title: 'Report someone I met',
+    intro: 'People from your plans and connections, even if you can no longer open their profile.',
+    plan: 'From a plan · {{date}}',
+    connection: 'From your connections · {{date}}',
+    emptyTitle: 'Nobody yet',
+    emptyMessage: 'People from your plans and connections appear here. For anyone else, write to support.',
+  },
+  overlap: {
+    plan: 'Someone you blocked is also going. You don’t see each other in the app.',
+    community: 'Someone you blocked is also a member. You don’t see each other in the app.',
+  },
+  review: {
+    plan: 'Under review. For now, only those who are going can see this plan.',
+    profile: 'Under review',
+  },
+});
