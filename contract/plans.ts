@@ -102,6 +102,8 @@ export interface OwnPlan extends PlanSummary {
 }
 
 export interface PlanDetail extends PlanSummary {
+  /** It or its host is hidden, so only those who are going can see it. */
+  under_review: boolean;
   description: string;
   community_id: string | null;
   /** Only those who have `joined` it can ask for a spot. */

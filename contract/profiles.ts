@@ -93,6 +93,8 @@ export interface OwnProfile {
   id: string;
   email: string;
   status: AccountStatus;
+  /** Hidden from others after reports. */
+  under_review: boolean;
   /** Staff's words, while the account is suspended. */
   suspension_reason: string | null;
   is_staff: boolean;

@@ -22,6 +22,7 @@ export function OwnCard({ me }: { me: OwnProfile }): ReactElement {
         <Text color="secondary">@{me.username}</Text>
         <View style={styles.tags}>
           <Tag tone="accent" icon="sunny" label={labelOf(me.sun_sign)} />
+          {me.under_review && <Tag tone="warning" icon="eye-off" label={t('underReview')} />}
           {me.city && <Tag icon="location" label={me.city.name} />}
           {me.verification === 'verified' && <Tag tone="success" icon="checkmark-circle" label={t('verified')} />}
         </View>

@@ -3,6 +3,7 @@ import { defineStrings } from '..';
 export const meStrings = defineStrings('me', {
   title: 'Me',
   nameAndAge: '{{name}}, {{age}}',
+  underReview: 'Under review: hidden from others',
   verified: 'Verified',
   groups: { activity: 'Activity', profile: 'You' },
   rows: {

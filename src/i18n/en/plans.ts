@@ -1,6 +1,7 @@
 import { defineStrings } from '..';
 
 export const planStrings = defineStrings('plans', {
+  underReview: 'Under review. For now, only those who are going can see this plan.',
   categories: {
     coffee: 'Coffee',
     food: 'Food',

@@ -48,8 +48,4 @@ export const safetyStrings = defineStrings('safety', {
     plan: 'Someone you blocked is also going. You don’t see each other in the app.',
     community: 'Someone you blocked is also a member. You don’t see each other in the app.',
   },
-  review: {
-    plan: 'Under review. For now, only those who are going can see this plan.',
-    profile: 'Under review',
-  },
 });

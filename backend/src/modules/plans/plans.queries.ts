@@ -74,6 +74,7 @@ export async function findPlanDetail(
   const visibleGuests = sql`plan_requests guest where guest.plan_id = plans.id and ${mayViewMember(viewerId, sql`guest.user_id`)}`;
   const { rows } = await sql<PlanDetailRow>`
     select ${planSummaryColumns(viewerId, now)}, plans.description, plans.community_id, plans.place_id,
+      plans.moderation = 'hidden' or (select moderation <> 'ok' from users where id = plans.host_id) as under_review,
       (select json_build_object('id', communities.id, 'name', communities.name, 'joined', ${belongsTo(viewerId, sql`communities.id`)})
         from communities where communities.id = plans.community_id and ${mayViewCommunity(viewerId)}) as community,
       (select ${photoJson} from photos where photos.id = plans.photo_id and ${photoPassed(viewerId)}) as photo,

@@ -20,12 +20,15 @@ function profilePhotos(viewerId: string): RawBuilder<Photo[]> {
 export function findOwnProfile(
   db: Database,
   userId: string,
-): Promise<ProfileRow & { complete: boolean; suspension_reason: string | null; photos: Photo[] }> {
+): Promise<
+  ProfileRow & { complete: boolean; under_review: boolean; suspension_reason: string | null; photos: Photo[] }
+> {
   return db
     .selectFrom('profiles')
     .innerJoin('users', 'users.id', 'profiles.user_id')
     .selectAll('profiles')
     .select(['users.profile_complete as complete', 'users.suspension_reason', profilePhotos(userId).as('photos')])
+    .select(sql<boolean>`users.moderation = 'hidden'`.as('under_review'))
     .where('user_id', '=', userId)
     .executeTakeFirstOrThrow();
 }

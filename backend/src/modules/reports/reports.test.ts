@@ -34,7 +34,8 @@ test('three reporters hide a profile, its guests keep their plan, and dismissed 
 
   await allReport(reporters, 'profile', host.id);
   expect([await seen(), await statusOf(onlooker, `/plans/${planId}`)]).toEqual([404, 404]);
-  expect(await statusOf(guests[0], `/plans/${planId}`)).toBe(200);
+  expect((await dataOf(guests[0].get(`/plans/${planId}`))).under_review).toBe(true);
+  expect((await dataOf(host.get('/me'))).under_review).toBe(true);
   expect((await report(reporters[0], 'profile', host.id)).status).toBe(200);
 
   expect(await closeReports(server.ctx, target, 'dismissed')).toBe(3);

@@ -7,6 +7,7 @@ import { RowGroup } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { QueryView } from '@/components/state/QueryView';
 import { isRefusal } from '@/components/state/States';
+import { Note } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { ChatButton } from '@/features/chat/ChatButton';
 import { PlanReadings } from '@/features/reading/PlanReadings';
@@ -58,6 +59,7 @@ function PlanBody({ plan }: { plan: PlanDetail }): ReactElement {
       <PlanHeading plan={plan} />
       {isGoing(standing) && <PlanNotice plan={plan} />}
       {isGoing(standing) && <OverlapNote type="plan" id={plan.id} />}
+      {plan.under_review && <Note tone="warning" icon="eye-off-outline" label={t('underReview')} />}
       <PlanFacts plan={plan} />
       {live && standing === 'host' && <WaitingRequests plan={plan} />}
       {isGoing(standing) && <PlanReadings plan={plan} />}
