@@ -5,6 +5,7 @@ import type { IconName } from '@/components/Icon';
 import { Row, RowGroup } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { DeletionRow } from '@/features/account/DeletionRow';
 import { useStrings } from '@/i18n';
 import { settingsStrings } from '@/i18n/en/settings';
 
@@ -26,6 +27,8 @@ export function SettingsScreen(): ReactElement {
         {link('rows.blocked', 'ban-outline', '/settings/blocked')}
       </RowGroup>
       <RowGroup title={t('groups.account')}>
+        {link('rows.support', 'help-buoy-outline', '/support')}
+        <DeletionRow />
         <SignOutRow />
       </RowGroup>
       <RowGroup title={t('groups.about')}>

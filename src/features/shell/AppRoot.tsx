@@ -52,6 +52,10 @@ export function AppRoot(): ReactElement | null {
             </Stack.Protected>
             <Stack.Protected guard={signedIn}>
               <Stack.Screen name="onboarding" />
+              <Stack.Screen name="support/index" />
+              <Stack.Screen name="support/new" />
+              <Stack.Screen name="support/[id]" />
+              <Stack.Screen name="delete-account" />
             </Stack.Protected>
           </Stack>
           <Overlays />

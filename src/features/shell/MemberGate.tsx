@@ -13,12 +13,16 @@ import { SafetySync } from '@/features/safety/SafetySync';
 import { useStrings } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 
-/** Lets through only a signed-in member with a complete profile, and remembers where anyone else was heading. */
+import { deferred } from './deferred';
+
+const SuspendedScreen = deferred('SuspendedScreen');
+
+/** Lets through only a member in good standing with a complete profile, and remembers where anyone else was heading. */
 export function MemberGate(): ReactElement {
   const t = useStrings(commonStrings);
   const signedIn = useSession((session) => session.token !== null);
   const { data: me, error, isFetching, refetch } = useMe();
-  const admitted = signedIn && !!me?.complete;
+  const admitted = signedIn && me?.status === 'active' && me.complete;
   const arrivedAt = useRef(useUnstableGlobalHref());
 
   useEffect(() => {
@@ -36,6 +40,7 @@ export function MemberGate(): ReactElement {
       </>
     );
   if (!signedIn) return <Redirect href="/welcome" />;
+  if (me?.status === 'suspended') return <SuspendedScreen />;
   // A saved profile may have been finished since, on another device.
   if (me && !isFetching) return <Redirect href="/onboarding" />;
   return (

@@ -1,5 +1,7 @@
 // All that isn't needed to sign in or see Discover. It is one download, because Expo moves whatever two
 // downloads share into the first one.
+export { DeleteAccountScreen } from '@/features/account/DeleteAccountScreen';
+export { SuspendedScreen } from '@/features/account/SuspendedScreen';
 export { ChatsScreen } from '@/features/chat/list/ChatsScreen';
 export { ThreadScreen } from '@/features/chat/thread/ThreadScreen';
 export { CommunityScreen } from '@/features/communities/detail/CommunityScreen';
@@ -27,4 +29,7 @@ export { ReportSomeoneScreen } from '@/features/safety/ReportSomeoneScreen';
 export { NotificationsScreen } from '@/features/settings/NotificationsScreen';
 export { SettingsScreen } from '@/features/settings/SettingsScreen';
 export { SignsScreen } from '@/features/signs/SignsScreen';
+export { TicketScreen } from '@/features/support/TicketScreen';
+export { SupportScreen } from '@/features/support/SupportScreen';
+export { NewTicketScreen } from '@/features/support/NewTicketScreen';
 export { VerificationScreen } from '@/features/verification/VerificationScreen';

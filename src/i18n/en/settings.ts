@@ -6,6 +6,7 @@ export const settingsStrings = defineStrings('settings', {
   rows: {
     editProfile: 'Profile, photos and city',
     signs: 'Your signs',
+    support: 'Support',
     notifications: 'Notifications',
     blocked: 'Blocked members',
   },
