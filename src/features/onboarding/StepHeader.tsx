@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,6 +10,7 @@ import { Text } from '@/components/Text';
 import { useStrings } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
 import { onboardingStrings } from '@/i18n/en/onboarding';
+import { supportStrings } from '@/i18n/en/support';
 import { colors, radius, space } from '@/theme';
 
 import { ONBOARDING_STEPS } from './steps';
@@ -33,7 +35,16 @@ export function StepHeader({ at, email, onBack }: Props): ReactElement {
     <View style={styles.header}>
       <View style={styles.bar}>
         <View style={styles.side}>
-          {at > 0 && <IconButton bare icon="chevron-back" label={common('back')} onPress={onBack} />}
+          {at > 0 ? (
+            <IconButton bare icon="chevron-back" label={common('back')} onPress={onBack} />
+          ) : (
+            <IconButton
+              bare
+              icon="help-circle-outline"
+              label={supportStrings.t('title')}
+              onPress={() => router.push('/support')}
+            />
+          )}
         </View>
         <Text variant="captionBold" color="secondary">
           {t('progress', { step: at + 1, steps: ONBOARDING_STEPS.length })}
