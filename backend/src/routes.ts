@@ -14,6 +14,7 @@ import { placeRoutes } from './modules/places/places.routes';
 import { planRoutes } from './modules/plans/plans.routes';
 import { profileRoutes } from './modules/profiles/profiles.routes';
 import { readingRoutes } from './modules/readings/readings.routes';
+import { staffRoutes } from './modules/staff/staff.routes';
 import { verificationRoutes } from './modules/verification/verification.routes';
 import { supportRoutes } from './modules/support/support.routes';
 import { reportRoutes } from './modules/reports/reports.routes';
@@ -32,6 +33,7 @@ export const ROUTES: Route[] = [
   ...signInRoutes,
   ...accountRoutes,
   ...supportRoutes,
+  ...staffRoutes,
   ...catalogRoutes,
   ...placeRoutes,
   ...profileRoutes,

@@ -9,6 +9,7 @@ import { communitiesScript } from './055-communities';
 import { peopleScript } from './070-people';
 import { reportsScript } from './080-reports';
 import { heldTextsScript } from './085-held-texts';
+import { staffLogScript } from './095-staff-log';
 
 /** Run in the order of their names. A released script is never edited: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -23,4 +24,5 @@ export const MIGRATIONS: Record<string, string> = {
   '080-reports': reportsScript,
   '085-held-texts': heldTextsScript,
   '085-support': supportScript,
+  '095-staff-log': staffLogScript,
 };

@@ -8,6 +8,7 @@ import type { PlanTables } from './plans';
 import type { ReadingTables } from './readings';
 import type { SupportTables } from './support';
 import type { ReportTables } from './reports';
+import type { StaffTables } from './staff';
 
 export type Tables = ChatTables &
   CommunityTables &
@@ -16,6 +17,7 @@ export type Tables = ChatTables &
   MemberTables &
   NoticeTables &
   PlanTables &
+  StaffTables &
   SupportTables &
   ReadingTables &
   ReportTables;
