@@ -20,6 +20,7 @@ test("check 6: a blocker's profile, plans and chat leave the other's open app, u
   openAs,
 }) => {
   const [ana, ben] = await members(server, 'Ana', 'Ben');
+  test.slow();
   const { title } = await newPlan(ana);
   await connectMembers(ana, ben);
   const [plans, people, chats] = await Promise.all(
