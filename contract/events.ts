@@ -14,6 +14,7 @@ export interface ServerEvents {
   'photo:reviewed': (payload: { id: string }) => void;
   /** Saved copies may be out of date. It never says which, or why. */
   'view:changed': () => void;
+  'together:changed': (payload: { id: string }) => void;
   'reading:ready': (payload: { id: string }) => void;
 }
 

@@ -91,6 +91,8 @@ export interface PlanSummary {
   area_name: string;
   spots: number;
   spots_left: number;
+  /** Proposed within Together, and hidden from everyone else. */
+  for_two: boolean;
   photo_url: string | null;
   host: MemberCard;
   my_request: RequestState | null;

@@ -18,6 +18,8 @@ import { staffRoutes } from './modules/staff/staff.routes';
 import { verificationRoutes } from './modules/verification/verification.routes';
 import { supportRoutes } from './modules/support/support.routes';
 import { reportRoutes } from './modules/reports/reports.routes';
+import { togetherRoutes } from './modules/together/together.routes';
+import { travelRoutes } from './modules/travel/travel.routes';
 import { route, type Route } from './shared/http/route';
 import { Refusal } from './shared/refusal';
 
@@ -48,4 +50,6 @@ export const ROUTES: Route[] = [
   ...chatRoutes,
   ...communityRoutes,
   ...readingRoutes,
+  ...travelRoutes,
+  ...togetherRoutes,
 ];

@@ -43,7 +43,7 @@ function refreshLists(): void {
   for (const queryKey of [discoverKey, ownPlansKey]) void queryClient.invalidateQueries({ queryKey });
 }
 
-function remember(plan: PlanDetail): PlanDetail {
+export function rememberPlan(plan: PlanDetail): PlanDetail {
   queryClient.setQueryData(planKey(plan.id), plan);
   refreshLists();
   return plan;
@@ -56,15 +56,15 @@ function refreshPlan(id: string): Promise<void> {
 }
 
 export function publishPlan(body: NewPlanBody): Promise<PlanDetail> {
-  return api.post<PlanDetail>('/plans', body).then(remember);
+  return api.post<PlanDetail>('/plans', body).then(rememberPlan);
 }
 
 export function changePlan(id: string, body: PlanChangeBody): Promise<PlanDetail> {
-  return api.patch<PlanDetail>(planPath(id), body).then(remember);
+  return api.patch<PlanDetail>(planPath(id), body).then(rememberPlan);
 }
 
 export function cancelPlan(id: string): Promise<PlanDetail> {
-  return api.post<PlanDetail>(`${planPath(id)}/cancel`).then(remember);
+  return api.post<PlanDetail>(`${planPath(id)}/cancel`).then(rememberPlan);
 }
 
 export function askToJoin(planId: string, message: string): Promise<RequestState> {

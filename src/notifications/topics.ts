@@ -9,10 +9,10 @@ interface Topic {
 }
 
 export const TOPICS: Record<NoticeTopic, Topic> = {
-  plans: { icon: 'calendar', stale: ['plan', 'own-plans', 'readings'] },
+  plans: { icon: 'calendar', stale: ['plan', 'own-plans', 'readings', 'together'] },
   readings: { icon: 'sparkles', stale: ['readings'] },
   messages: { icon: 'chatbubble', stale: [] },
-  connections: { icon: 'person-add', stale: ['person', 'connections'] },
+  connections: { icon: 'person-add', stale: ['person', 'connections', 'together'] },
   communities: { icon: 'people', stale: ['communities'] },
   account: { icon: 'shield-checkmark', stale: ['me'] },
 };

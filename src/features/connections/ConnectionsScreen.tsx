@@ -11,6 +11,7 @@ import { PagedList } from '@/components/state/PagedList';
 import { EmptyState } from '@/components/state/States';
 import { showSegment } from '@/features/discover/filters';
 import { PersonRow } from '@/features/plans/detail/PersonRow';
+import { TogetherRequest } from '@/features/together/TogetherCard';
 import { useStrings } from '@/i18n';
 import { connectionStrings } from '@/i18n/en/connections';
 import { space } from '@/theme';
@@ -49,6 +50,7 @@ export function ConnectionsScreen(): ReactElement {
       <PagedList
         key={list}
         query={query}
+        header={list === 'pending' ? <TogetherRequest /> : undefined}
         renderRow={renderConnection}
         empty={
           <EmptyState

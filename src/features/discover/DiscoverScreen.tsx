@@ -8,6 +8,7 @@ import { Segments } from '@/components/Segments';
 import { LoadingState } from '@/components/state/States';
 import { InboxBell } from '@/features/inbox/InboxBell';
 import { deferred } from '@/features/shell/deferred';
+import { TravelBanner } from '@/features/travel/TravelBanner';
 import { useStrings } from '@/i18n';
 import { discoverStrings } from '@/i18n/en/discover';
 import { space } from '@/theme';
@@ -40,6 +41,7 @@ export function DiscoverScreen(): ReactElement {
       scroll={false}
     >
       <View style={styles.segments}>
+        <TravelBanner />
         <Segments label={t('title')} options={segments} value={segment} onChange={showSegment} />
       </View>
       <List />
@@ -48,5 +50,5 @@ export function DiscoverScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  segments: { paddingHorizontal: space.gutter, paddingTop: space.xs, paddingBottom: space.md },
+  segments: { gap: space.sm, paddingHorizontal: space.gutter, paddingTop: space.xs, paddingBottom: space.md },
 });

@@ -6,6 +6,7 @@ import { useMe } from '@/api/profiles';
 import { Chip } from '@/components/Chip';
 import { PagedList } from '@/components/state/PagedList';
 import { PersonCard } from '@/features/people/PersonCard';
+import { useViewedTrip } from '@/features/travel/TravelBanner';
 import { useStrings } from '@/i18n';
 import { peopleStrings } from '@/i18n/en/people';
 
@@ -19,7 +20,8 @@ function renderPerson(person: NearbyPerson, previous: NearbyPerson | undefined):
 
 export function NearbyPeople(): ReactElement {
   const t = useStrings(peopleStrings);
-  const city = useMe().data?.city?.name;
+  const home = useMe().data?.city;
+  const city = (useViewedTrip()?.city ?? home)?.name;
   const filters = useDiscoverFilters();
   const query = useNearbyPeople(filters);
   const toggleVerified = (): void =>

@@ -22,6 +22,8 @@ export const ME_MENU: { title: TextKey; rows: MenuRow[] }[] = [
       { label: 'rows.communities', icon: 'people-circle-outline', href: '/communities' },
       { label: 'rows.readings', icon: 'sparkles-outline', href: '/readings' },
       { label: 'rows.connections', icon: 'people-outline', href: '/connections' },
+      { label: 'rows.together', icon: 'heart-outline', href: '/together' },
+      { label: 'rows.travel', icon: 'airplane-outline', href: '/travel' },
     ],
   },
   {

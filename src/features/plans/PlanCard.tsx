@@ -45,7 +45,10 @@ export function PlanCard({ plan, withDay }: { plan: ListedPlan; withDay?: boolea
           <Text variant="header" numberOfLines={2}>
             {plan.title}
           </Text>
-          <Text variant="caption" color="secondary">{`${plan.area_name} · ${t(`kinds.${plan.kind}`)}`}</Text>
+          <Text
+            variant="caption"
+            color="secondary"
+          >{`${plan.area_name} · ${t(`kinds.${plan.for_two ? 'for_two' : plan.kind}`)}`}</Text>
         </View>
       </View>
       <View style={styles.foot}>

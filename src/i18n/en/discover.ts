@@ -4,6 +4,7 @@ export const discoverStrings = defineStrings('discover', {
   title: 'Discover',
   segments: { plans: 'Plans', communities: 'Communities', people: 'People' },
   thisWeek: 'Plans this week near {{city}}',
+  duringTrip: 'Plans during your trip to {{city}}',
   myPlans: 'My plans',
   empty: {
     title: 'Nothing nearby yet — create the first plan.',

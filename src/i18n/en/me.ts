@@ -11,6 +11,8 @@ export const meStrings = defineStrings('me', {
     communities: 'Communities',
     readings: 'Readings',
     connections: 'Connections',
+    together: 'Together',
+    travel: 'Travel mode',
     editProfile: 'Edit profile',
     signs: 'Your signs',
     verification: 'Verification',

@@ -2,6 +2,12 @@ import { defineStrings } from '..';
 
 export const planFormStrings = defineStrings('planForm', {
   create: { title: 'New plan', submit: 'Publish', done: 'Plan published' },
+  propose: {
+    title: 'A plan for two',
+    submit: 'Propose',
+    done: 'Plan proposed',
+    visibility: 'Only you and your partner can see this plan.',
+  },
   edit: { title: 'Edit plan', submit: 'Save changes', done: 'Changes saved' },
   closed: {
     title: 'This plan can’t be edited',

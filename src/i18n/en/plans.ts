@@ -17,7 +17,7 @@ export const planStrings = defineStrings('plans', {
     date: 'Date',
     other: 'Other',
   },
-  kinds: { one_to_one: 'One-to-one', group: 'Group', community: 'Community' },
+  kinds: { one_to_one: 'One-to-one', group: 'Group', community: 'Community', for_two: 'For two' },
   time: {
     today: 'Today',
     tomorrow: 'Tomorrow',

@@ -10,6 +10,7 @@ import { peopleScript } from './070-people';
 import { reportsScript } from './080-reports';
 import { heldTextsScript } from './085-held-texts';
 import { staffLogScript } from './095-staff-log';
+import { travelTogetherScript } from './120-travel-together';
 
 /** Run in the order of their names. A released script is never edited: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -25,4 +26,5 @@ export const MIGRATIONS: Record<string, string> = {
   '085-held-texts': heldTextsScript,
   '085-support': supportScript,
   '095-staff-log': staffLogScript,
+  '120-travel-together': travelTogetherScript,
 };

@@ -6,9 +6,10 @@ import type { MemberTables } from './members';
 import type { NoticeTables } from './notices';
 import type { PlanTables } from './plans';
 import type { ReadingTables } from './readings';
-import type { SupportTables } from './support';
 import type { ReportTables } from './reports';
 import type { StaffTables } from './staff';
+import type { SupportTables } from './support';
+import type { TravelTogetherTables } from './travel-together';
 
 export type Tables = ChatTables &
   CommunityTables &
@@ -17,7 +18,8 @@ export type Tables = ChatTables &
   MemberTables &
   NoticeTables &
   PlanTables &
+  ReadingTables &
+  ReportTables &
   StaffTables &
   SupportTables &
-  ReadingTables &
-  ReportTables;
+  TravelTogetherTables;

@@ -9,6 +9,7 @@ export interface PlanTables {
     id: Generated<string>;
     host_id: string;
     client_id: string | null;
+    partner_id: string | null;
     community_id: string | null;
     kind: PlanKind;
     title: string;

@@ -14,11 +14,14 @@ export interface SessionRow {
   geohash5: string | null;
   timezone: string | null;
   token_hash: string;
+  /** The trip that Discover is switched to. It may have ended since. */
+  trip: { cell: string; starts_at: string; ends_at: string } | null;
 }
 
 async function findSessions(db: Database, tokenHashes: readonly string[]): Promise<(SessionRow | undefined)[]> {
   const { rows } = await sql<SessionRow>`
-    select users.id, email, status, profile_complete, geohash5, timezone, token_hash
+    select users.id, email, status, profile_complete, geohash5, timezone, token_hash,
+      (select to_json(trip) from (select cell, starts_at, ends_at from trips where user_id = users.id and viewing) trip) as trip
     from sessions join users on users.id = sessions.user_id join profiles on profiles.user_id = users.id
     where token_hash = any((select ${tokenHashes}::text[])::text[])`.execute(db);
   const byHash = new Map(rows.map((row) => [row.token_hash, row]));

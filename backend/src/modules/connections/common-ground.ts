@@ -37,7 +37,7 @@ export function sharedInterests(viewerId: string): RawBuilder<string[]> {
 }
 
 /** The rows `(id, title, starts_at)` of plans that both are going to, or went to. */
-export function sharedPlans(viewerId: string, otherId: string): RawBuilder<unknown> {
+export function sharedPlans(viewerId: string, otherId: Who): RawBuilder<unknown> {
   return sql`(select plans.id, plans.title, plans.starts_at from plans
     where plans.id = any(array(select plan_id from plan_party where user_id = ${viewerId}
       intersect select plan_id from plan_party where user_id = ${otherId}))

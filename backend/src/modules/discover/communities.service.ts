@@ -16,7 +16,7 @@ export async function discoverCommunities(
   viewer: Viewer,
   { band = '10–25 km', type, cursor }: NearbyCommunitiesQuery,
 ): Promise<Listing<CommunitySummary>> {
-  const area = areaAround(viewpointOf(viewer).cell, BAND_REACH_KM[band]);
+  const area = areaAround(viewpointOf(viewer, ctx.now()).cell, BAND_REACH_KM[band]);
   const found = await findNearbyCommunities(ctx.db, viewer.id, { area, type, after: readCursor(cursor, sizeAndId) });
   const { data, next } = pageOf(found, PAGE_SIZE, ({ size, id }) => [size, id]);
   return new Listing(

@@ -7,6 +7,7 @@ import type { Database } from '../../database/connection';
 import { mayViewMember } from '../../database/visibility';
 import { areaRows, inArea, type Area } from '../../shared/cells';
 import { cardColumns } from '../profiles/member-card';
+import { isVisiting } from '../travel/travel.queries';
 
 /** The verified, or the other, members whose ids lie strictly between two ids. */
 export interface Stretch {
@@ -23,25 +24,38 @@ export interface PeopleSearch {
   anyInterestOf?: Interest[];
 }
 
-export type PersonRow = Omit<NearbyPerson, 'age' | 'distance_band'> & { birth_date: string; geohash5: string };
+export type PersonRow = Omit<NearbyPerson, 'age' | 'distance_band' | 'visiting'> & {
+  birth_date: string;
+  geohash5: string;
+  trip_cell: string | null;
+};
 
-export async function findNearbyPeople(db: Database, viewerId: string, search: PeopleSearch): Promise<PersonRow[]> {
+export async function findNearbyPeople(
+  db: Database,
+  viewerId: string,
+  now: Date,
+  search: PeopleSearch,
+): Promise<PersonRow[]> {
   const { area, stretches, intent, anyInterestOf } = search;
   const onePage = sql`limit ${sql.lit(PAGE_SIZE + 1)}`;
   const each = (field: keyof Stretch): unknown[] => stretches.map((stretch) => stretch[field]);
+  const firstMatches = sql`(verification = 'verified') = stretch.verified and user_id > stretch.after and user_id < stretch.before
+    ${intent ? sql`and intent = ${intent}` : sql``}
+    ${anyInterestOf ? sql`and interests && ${anyInterestOf}::text[]` : sql``}
+    and ${mayViewMember(viewerId, sql`profiles.user_id`)}
+    order by user_id ${onePage}`;
   const { rows } = await sql<PersonRow>`
-    select ${cardColumns(viewerId)}, birth_date, geohash5, sun_sign, intent, interests, false as visiting from (
+    select ${cardColumns(viewerId)}, birth_date, geohash5, sun_sign, intent, interests,
+      (select cell from trips where trips.user_id = profiles.user_id and ${isVisiting(now)}) as trip_cell
+    from (
       select stretch.turn, found.user_id
       from unnest(${each('verified')}::boolean[], ${each('after')}::uuid[], ${each('before')}::uuid[])
         with ordinality as stretch(verified, after, before, turn), lateral (
-        select nearby.user_id from ${areaRows(area)}, lateral (
-          select user_id from profiles
-          where ${inArea(sql`profiles.geohash5`)} and (verification = 'verified') = stretch.verified
-            and user_id > stretch.after and user_id < stretch.before
-            ${intent ? sql`and intent = ${intent}` : sql``}
-            ${anyInterestOf ? sql`and interests && ${anyInterestOf}::text[]` : sql``}
-            and ${mayViewMember(viewerId, sql`profiles.user_id`)}
-          order by user_id ${onePage}) nearby
+        select distinct nearby.user_id from ${areaRows(area)}, lateral (
+          (select user_id from profiles where ${inArea(sql`profiles.geohash5`)} and ${firstMatches})
+          union all
+          (select user_id from trips join profiles using (user_id)
+            where ${inArea(sql`trips.cell`)} and ${isVisiting(now)} and ${firstMatches})) nearby
         order by nearby.user_id ${onePage}) found
       order by stretch.turn ${onePage}) page
     join profiles using (user_id) order by page.turn, page.user_id`.execute(db);

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { PAGE_SIZE } from '../../../../contract/limits';
 import type { NearbyPerson, PeopleQuery } from '../../../../contract/people';
 import { ageOn } from '../../shared/age';
-import { areaAround, BAND_REACH_KM, bandBetween } from '../../shared/cells';
+import { areaAround, BAND_REACH_KM, bandBetween, centreOf, kmBetween } from '../../shared/cells';
 import type { Context } from '../../shared/context';
 import { FIRST_ID, LAST_ID, pageOf, readCursor, type Listing } from '../../shared/paging';
 import type { Viewer } from '../auth/viewer';
@@ -29,20 +29,25 @@ function stretchesLeft(viewerId: string, position?: z.output<typeof verifiedAndI
 }
 
 export async function discoverPeople(ctx: Context, viewer: Viewer, query: PeopleQuery): Promise<Listing<NearbyPerson>> {
-  const { cell } = viewpointOf(viewer);
+  const now = ctx.now();
+  const { cell } = viewpointOf(viewer, now);
+  const km = BAND_REACH_KM[query.band ?? '10–25 km'];
   const stretches = stretchesLeft(viewer.id, readCursor(query.cursor, verifiedAndId));
-  const rows = await findNearbyPeople(ctx.db, viewer.id, {
-    area: areaAround(cell, BAND_REACH_KM[query.band ?? '10–25 km']),
+  const rows = await findNearbyPeople(ctx.db, viewer.id, now, {
+    area: areaAround(cell, km),
     stretches: stretches.filter(({ verified }) => verified || !query.verified_only),
     intent: query.intent,
     anyInterestOf: query.category && CATEGORY_INTERESTS[query.category],
   });
 
-  const now = ctx.now();
-  const people = rows.map(({ birth_date, geohash5, ...person }) => ({
-    ...person,
-    age: ageOn(birth_date, now),
-    distance_band: bandBetween(cell, geohash5),
-  }));
+  const people = rows.map(({ birth_date, geohash5, trip_cell, ...person }) => {
+    const visiting = trip_cell !== null && kmBetween(centreOf(cell), centreOf(trip_cell)) <= km;
+    return {
+      ...person,
+      age: ageOn(birth_date, now),
+      visiting,
+      distance_band: bandBetween(cell, visiting ? trip_cell : geohash5),
+    };
+  });
   return pageOf(people, PAGE_SIZE, ({ verified, id }) => [verified, id]);
 }

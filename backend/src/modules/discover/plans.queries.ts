@@ -30,8 +30,8 @@ export async function findNearbyPlans(
     select ${planSummaryColumns(viewerId, now)} from (
       select plans.* from ${areaRows(area)}, lateral (
         select * from plans
-        where ${inArea(sql`plans.area_geohash5`)} and plans.status <> 'cancelled'
-          and (plans.starts_at, plans.id) > (${after[0]}, ${after[1]}) and plans.starts_at <= ${until}
+        where ${inArea(sql`plans.area_geohash5`)} and plans.status <> 'cancelled' and plans.partner_id is null
+          and (plans.starts_at, plans.id) > (${after[0]}, ${after[1]}) and plans.starts_at < ${until}
           ${category ? sql`and plans.category = ${category}` : sql``}
           ${intent ? sql`and (select intent from profiles where user_id = plans.host_id) = ${intent}` : sql``}
           and ${mayViewPlan(viewerId)}

@@ -7,6 +7,7 @@ import { findGuestsToTell } from './plan-notices.queries';
 type HostedPlan = Pick<PlanRow, 'id' | 'host_id'>;
 
 const KINDS = {
+  proposed: { name: 'plan_proposed', topic: 'plans' },
   requested: { name: 'plan_requested', topic: 'plans' },
   confirmed: { name: 'plan_confirmed', topic: 'plans', mailSubject: 'You are confirmed for a plan' },
   declined: { name: 'plan_declined', topic: 'plans' },
@@ -67,4 +68,24 @@ export async function tellOfChange(ctx: Context, before: PlanRow, after: PlanRow
 export async function tellOfCancellation(ctx: Context, plan: HostedPlan): Promise<void> {
   const to = await findGuestsToTell(ctx.db, plan, ['requested', 'confirmed']);
   await tell(ctx, plan, { to, kind: KINDS.cancelled, text: `Cancelled: ${PLAN} won't go ahead.` });
+}
+
+export function tellOfProposal(ctx: Context, plan: HostedPlan, partnerId: string): Promise<void> {
+  const text = `${ACTOR} proposed ${PLAN} for the two of you.`;
+  return tell(ctx, plan, { to: [partnerId], kind: KINDS.proposed, actorId: plan.host_id, text });
+}
+
+export function tellOfProposalAnswer(
+  ctx: Context,
+  plan: HostedPlan,
+  partnerId: string,
+  accepted: boolean,
+): Promise<void> {
+  const text = accepted ? `${ACTOR} accepted ${PLAN}.` : `${ACTOR} can't make ${PLAN}.`;
+  return tell(ctx, plan, {
+    to: [plan.host_id],
+    kind: accepted ? KINDS.confirmed : KINDS.declined,
+    actorId: partnerId,
+    text,
+  });
 }

@@ -47,7 +47,9 @@ export async function findTwinPlan(db: Database, plan: Insertable<Tables['plans'
       and (title, kind, category, starts_at, ends_at, place_id, place_name, spots, description)
         = (${plan.title}, ${plan.kind}, ${plan.category}, ${plan.starts_at}, ${plan.ends_at}, ${plan.place_id},
           ${plan.place_name}, ${plan.spots}, ${plan.description ?? ''})
-      and community_id is not distinct from ${plan.community_id ?? null}`.execute(db);
+      and (community_id, partner_id) is not distinct from (${plan.community_id ?? null}, ${plan.partner_id ?? null})`.execute(
+    db,
+  );
   return rows[0]?.id;
 }
 

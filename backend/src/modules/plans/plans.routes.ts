@@ -5,7 +5,7 @@ import { DAY_SECONDS, type RateRule } from '../../shared/rate-limits';
 import { cancelPlan, changePlan, listOwnPlans, publishPlan, showPlan } from './plans.service';
 import { askToJoin, moveRequest, REQUEST_MOVES, setReadingOptIn } from './requests.service';
 
-const NEW_PLANS: RateRule = {
+export const NEW_PLANS: RateRule = {
   name: 'new-plans',
   most: 100,
   seconds: DAY_SECONDS,

@@ -12,7 +12,7 @@ import { checkOwnPhoto } from '../photos/photos.service';
 import { knownPlace } from '../places/known-place';
 import { lockProfile } from '../profiles/profiles.queries';
 import { rewriteReadingsOf } from '../readings/writing.service';
-import { tellOfCancellation, tellOfChange } from './plan-notices';
+import { tellOfCancellation, tellOfChange, tellOfProposal } from './plan-notices';
 import { checkCommunityNamed, checkNotOver, checkTerms, statusAfterChange } from './plan-rules';
 import {
   changePlanRow,
@@ -58,7 +58,13 @@ function areaColumns(area: ListedPlace): Pick<PlanRow, 'place_id' | 'area_name' 
   return { place_id: area.id, area_name: area.name, area_geohash5: cellOf(area), timezone: area.timezone };
 }
 
-export async function publishPlan(ctx: Context, hostId: string, body: NewPlanBody): Promise<PlanDetail> {
+/** With a partner, it is a private plan for two. */
+export async function publishPlan(
+  ctx: Context,
+  hostId: string,
+  body: NewPlanBody,
+  partner_id?: string,
+): Promise<PlanDetail> {
   const { starts_local, ends_local, ...fields } = body;
   checkCommunityNamed(body.kind, body.community_id);
   checkTerms(body);
@@ -71,13 +77,20 @@ export async function publishPlan(ctx: Context, hostId: string, body: NewPlanBod
     if (repeated) return repeated;
     if (body.community_id) await lockAsAdmin(ctx, hostId, body.community_id);
 
-    const plan = { ...fields, ...area, ...resolveSchedule(body, area.timezone, ctx.now()), host_id: hostId };
+    const plan = {
+      ...fields,
+      ...area,
+      ...resolveSchedule(body, area.timezone, ctx.now()),
+      host_id: hostId,
+      partner_id,
+    };
     if (body.photo_id) await checkOwnPhoto(ctx, hostId, body.photo_id, 'plan');
     const twin = !body.client_id && (await findTwinPlan(ctx.db, plan));
     if (twin) return twin;
 
     const { id } = await insertPlan(ctx.db, plan);
     await addToChat(ctx, { type: 'plan', id }, hostId);
+    if (partner_id) await tellOfProposal(ctx, { id, host_id: hostId }, partner_id);
     if (body.community_id) await tellOfCommunityPlan(ctx, body.community_id, { id, host_id: hostId });
     return id;
   });

@@ -41,7 +41,7 @@ export function askToJoin(
   return transact(ctx, async (ctx) => {
     const plan = await lockPlan(ctx.db, guestId, planId);
     if (!plan) throw missing('plan');
-    if (!plan.visible) throw notAllowed('cannot_join', "You can't join this plan.");
+    if (!plan.visible || plan.partner_id) throw notAllowed('cannot_join', "You can't join this plan.");
     if (plan.host_id === guestId) throw notAllowed('own_plan', "You can't ask to join your own plan.");
     if (plan.community_id) checkIsMember(await findMembership(ctx.db, guestId, plan.community_id));
     checkTakesGuests(plan, ctx.now());

@@ -27,7 +27,7 @@ import {
 } from './profiles.queries';
 
 // Moving about quickly would let someone narrow down where others are from their distance bands.
-const LOCATION_CHANGES: RateRule = {
+export const LOCATION_CHANGES: RateRule = {
   name: 'location-changes',
   most: PROFILE_LIMITS.locationChangesPerDay,
   seconds: DAY_SECONDS,

@@ -44,6 +44,6 @@ export function serveRoute(ctx: Context, route: Route): RequestHandler {
 
     res.setHeader('Cache-Control', 'no-store');
     const result = await route.handle({ ctx, viewer, params, query, body, file, req, res });
-    if (!res.headersSent) res.json(result instanceof Listing ? result : { data: result ?? {} });
+    if (!res.headersSent) res.json(result instanceof Listing ? result : { data: result === undefined ? {} : result });
   };
 }

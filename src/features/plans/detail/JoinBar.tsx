@@ -12,6 +12,7 @@ import { isOver, phaseOf } from '../standing';
 import { JoinSheet } from './JoinSheet';
 import { MoveButton } from './MoveButton';
 import { PlanNotice } from './PlanNotice';
+import { ProposalBar } from './ProposalBar';
 
 /** The main action for someone who isn't going, under the reason when it can't be taken. */
 export function JoinBar({ plan }: { plan: PlanDetail }): ReactElement {
@@ -22,6 +23,7 @@ export function JoinBar({ plan }: { plan: PlanDetail }): ReactElement {
   const request = plan.my_request;
   const mayAsk = phase === 'open' && !request;
 
+  if (mayAsk && plan.for_two) return <ProposalBar plan={plan} />;
   if (mayAsk && plan.community?.joined === false) {
     const { id, name } = plan.community;
     return (

@@ -23,7 +23,7 @@ export function PlanHeading({ plan }: { plan: PlanDetail }): ReactElement {
           <Text
             variant="overline"
             color="accent"
-          >{`${t(`categories.${plan.category}`)} · ${t(`kinds.${plan.kind}`)}`}</Text>
+          >{`${t(`categories.${plan.category}`)} · ${t(`kinds.${plan.for_two ? 'for_two' : plan.kind}`)}`}</Text>
           <Text variant="title">{plan.title}</Text>
         </View>
       </View>

@@ -61,7 +61,7 @@ function PlanBody({ plan }: { plan: PlanDetail }): ReactElement {
       {isGoing(standing) && <OverlapNote type="plan" id={plan.id} />}
       {plan.under_review && <Note tone="warning" icon="eye-off-outline" label={t('underReview')} />}
       <PlanFacts plan={plan} />
-      {live && standing === 'host' && <WaitingRequests plan={plan} />}
+      {live && standing === 'host' && !plan.for_two && <WaitingRequests plan={plan} />}
       {isGoing(standing) && <PlanReadings plan={plan} />}
       {!!plan.description && (
         <RowGroup title={t('detail.about')}>

@@ -1,17 +1,32 @@
+import type { NewPlanBody } from '@contract/plans';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { changePlan, publishPlan } from '@/api/plans';
 import { useMe } from '@/api/profiles';
+import { proposePlan } from '@/api/together';
+import { useViewedTrip } from '@/features/travel/TravelBanner';
 import { useCreateOnce } from '@/hooks/useCreateOnce';
 
 import { newDraft, type PlanSuggestion } from './draft';
 import { PlanForm } from './PlanForm';
 
 export function NewPlanScreen({ suggestion }: { suggestion: PlanSuggestion }): ReactElement {
-  const city = useMe().data?.city ?? null;
+  const home = useMe().data?.city ?? null;
+  const city = useViewedTrip()?.city ?? home;
   const [initial] = useState(() => newDraft(city, suggestion));
-  const publish = useCreateOnce(publishPlan, changePlan);
+  const togetherId = typeof suggestion.together_id === 'string' && suggestion.together_id;
+  const publish = useCreateOnce(
+    togetherId ? (body: NewPlanBody) => proposePlan(togetherId, body) : publishPlan,
+    changePlan,
+  );
 
-  return <PlanForm initial={initial} save={publish} onSaved={({ id }) => router.replace(`/plans/${id}`)} />;
+  return (
+    <PlanForm
+      initial={initial}
+      forTwo={!!togetherId}
+      save={publish}
+      onSaved={({ id }) => router.replace(`/plans/${id}`)}
+    />
+  );
 }

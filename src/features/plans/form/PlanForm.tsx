@@ -37,13 +37,15 @@ interface Props {
   initial: PlanDraft;
   /** The plan that is being edited. */
   published?: PlanDetail;
+  /** Proposed within Together. */
+  forTwo?: boolean;
   save: (body: NewPlanBody) => Promise<PlanDetail>;
   onSaved: (plan: PlanDetail) => void;
 }
 
-export function PlanForm({ initial, published, save, onSaved }: Props): ReactElement {
+export function PlanForm({ initial, published, forTwo = published?.for_two, save, onSaved }: Props): ReactElement {
   const t = useStrings(planFormStrings);
-  const mode = published ? 'edit' : 'create';
+  const mode = published ? 'edit' : forTwo ? 'propose' : 'create';
   const online = useOnline();
   const upload = usePhotoUpload('plan');
   const form = useForm<PlanDraft>({ defaultValues: initial, shouldFocusError: false });
@@ -71,7 +73,7 @@ export function PlanForm({ initial, published, save, onSaved }: Props): ReactEle
   }
 
   const fields: Record<SectionName, ReactNode> = {
-    what: <WhatFields published={published} />,
+    what: <WhatFields published={published} kindIsSet={forTwo} />,
     where: <WhereFields />,
     when: <WhenFields published={published} />,
     more: (
@@ -102,7 +104,7 @@ export function PlanForm({ initial, published, save, onSaved }: Props): ReactEle
         <Note
           tone="accent"
           icon="eye-outline"
-          label={t(kind === 'community' ? 'community.visibility' : 'visibility')}
+          label={t(forTwo ? 'propose.visibility' : kind === 'community' ? 'community.visibility' : 'visibility')}
         />
         {SECTION_ORDER.map((name, index) => (
           <View

@@ -19,7 +19,7 @@ import { CommunityField } from './CommunityField';
 import type { PlanDraft } from './draft';
 import { SpotsField } from './SpotsField';
 
-export function WhatFields({ published }: { published?: PlanDetail }): ReactElement {
+export function WhatFields({ published, kindIsSet }: { published?: PlanDetail; kindIsSet?: boolean }): ReactElement {
   const t = useStrings(planFormStrings);
   const planText = useStrings(planStrings);
   const { control, trigger, getValues, setValue } = useFormContext<PlanDraft>();
@@ -53,18 +53,20 @@ export function WhatFields({ published }: { published?: PlanDetail }): ReactElem
         required={t('title.required')}
         limit={PLAN_LIMITS.title}
       />
-      <Field label={t('kind.label')} hint={published && t('kind.fixed')} error={kind.fieldState.error?.message}>
-        {published ? (
-          <Text>{planText(`kinds.${published.kind}`)}</Text>
-        ) : (
-          <Segments
-            label={t('kind.label')}
-            options={kinds.map((value) => ({ value, label: planText(`kinds.${value}`) }))}
-            value={kind.field.value}
-            onChange={changeKind}
-          />
-        )}
-      </Field>
+      {!kindIsSet && (
+        <Field label={t('kind.label')} hint={published && t('kind.fixed')} error={kind.fieldState.error?.message}>
+          {published ? (
+            <Text>{planText(`kinds.${published.kind}`)}</Text>
+          ) : (
+            <Segments
+              label={t('kind.label')}
+              options={kinds.map((value) => ({ value, label: planText(`kinds.${value}`) }))}
+              value={kind.field.value}
+              onChange={changeKind}
+            />
+          )}
+        </Field>
+      )}
       {forCommunity && !published && <CommunityField query={communities} />}
       {!forTwo && <SpotsField kind={kind.field.value} taken={published ? published.spots - published.spots_left : 0} />}
       <Field label={t('category.label')} error={category.fieldState.error?.message}>

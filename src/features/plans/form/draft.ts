@@ -31,7 +31,7 @@ export interface PlanDraft {
 
 /** Values for a new plan that came in a link, so any of them may be missing or wrong. */
 export type PlanSuggestion = Partial<
-  Record<'title' | 'category' | 'kind' | 'community_id' | 'description' | 'starts_local', unknown>
+  Record<'title' | 'category' | 'kind' | 'community_id' | 'together_id' | 'description' | 'starts_local', unknown>
 >;
 
 const USUAL = { start: '19:00', minutes: 120, noticeHours: 2, spots: 4, communitySpots: 20 };
