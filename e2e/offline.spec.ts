@@ -27,6 +27,7 @@ test('check 9: a message written offline shows "sending", and is then delivered 
 test('a lost ack and a server restart leave one message, acked under the same id', async ({ server, openAs }) => {
   const { host, guest, chatId, path } = await planChat(server);
   const page = await openAs(guest, path);
+  await expect(page.getByText('Say hello')).toBeVisible();
   const line = await faultyLine(page);
   line.dropFromServer = (frame) => frame.includes('"message:');
   await page.reload();

@@ -13,7 +13,7 @@ import type { Thread } from '../merge';
 import type { QueuedMessage } from '../outbox';
 import { loadOlder } from '../threadCache';
 import { threadLines, type Line } from './lines';
-import { SentMessage } from './SentMessage';
+import { DeliveredMessage } from './DeliveredMessage';
 import { UnsentMessage } from './UnsentMessage';
 
 // A new message doesn't move the history under someone who is reading it.
@@ -52,7 +52,7 @@ export function MessageList({ chatId, thread, queue, canSend }: Props): ReactEle
       inverted
       data={newestFirst}
       renderItem={({ item }) =>
-        'queued' in item ? <UnsentMessage queued={item.queued} editable={canSend} /> : <SentMessage line={item} />
+        'queued' in item ? <UnsentMessage queued={item.queued} editable={canSend} /> : <DeliveredMessage line={item} />
       }
       initialNumToRender={20}
       onEndReached={() => thread.older && !older.isPending && !older.isError && older.mutate()}

@@ -14,7 +14,7 @@ import { MessageMenu } from './MessageMenu';
 
 const AVATAR = 30;
 
-export function SentMessage({ line }: { line: SentLine }): ReactElement {
+export function DeliveredMessage({ line }: { line: SentLine }): ReactElement {
   return (
     <View>
       {line.startsDay && (
