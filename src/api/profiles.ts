@@ -1,5 +1,5 @@
 import type { OwnProfile, ProfileBody, SignSuggestions } from '@contract/profiles';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useSession } from '@/auth/session';
 
@@ -8,15 +8,25 @@ import { queryClient } from './queryClient';
 
 export const meKey = ['me'] as const;
 
+const FIRST_LOOK_MS = 3000;
+
+const meQuery = queryOptions({
+  queryKey: meKey,
+  queryFn: () => api.get<OwnProfile>('/me'),
+  staleTime: 30_000,
+  meta: { persist: true },
+});
+
 export function useMe(): UseQueryResult<OwnProfile> {
-  const signedIn = useSession((session) => session.token !== null);
-  return useQuery({
-    queryKey: meKey,
-    queryFn: () => api.get<OwnProfile>('/me'),
-    enabled: signedIn,
-    staleTime: 30_000,
-    meta: { persist: true },
-  });
+  return useQuery({ ...meQuery, enabled: useSession((session) => session.token !== null) });
+}
+
+/** With no saved profile, gives it a moment to arrive. Until it does the router has no screens, and loses the link. */
+export function awaitFirstProfile(): Promise<unknown> {
+  return Promise.race([
+    queryClient.ensureQueryData(meQuery),
+    new Promise((resolve) => setTimeout(resolve, FIRST_LOOK_MS)),
+  ]);
 }
 
 async function keepAsMe(request: Promise<OwnProfile>): Promise<OwnProfile> {

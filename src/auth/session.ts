@@ -31,12 +31,14 @@ async function adopt({ token, userId }: Credentials): Promise<void> {
   useSession.setState({ token, userId });
 }
 
-export async function resumeSession(): Promise<void> {
+/** `prepare` runs for a member who is still signed in, before the first screen shows. */
+export async function resumeSession(prepare: () => Promise<unknown>): Promise<void> {
   try {
     const stored = await secrets.read(KEY);
-    if (stored) await adopt(JSON.parse(stored) as Credentials);
+    if (stored) await adopt(JSON.parse(stored) as Credentials).then(prepare);
   } catch {
     // A keychain restored from another phone can't be decrypted, so the member signs in again.
+    // If `prepare` failed, the first screen tries again and shows why.
   }
   useSession.setState({ restored: true });
 }

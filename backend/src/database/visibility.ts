@@ -24,9 +24,10 @@ export function mayViewMember(viewer: Who, other: Who): RawBuilder<boolean> {
     (select seen.listed from users seen where seen.id = ${other}) and ${notBlocked(viewer, other)}))`;
 }
 
-/** For the table `plans`, under that name. A community's plans are for its members, unless anyone may join it. */
+/** For the table `plans`, under that name. A plan for two is for the partner, and a community's for its members unless anyone may join. */
 function isPublishedTo(viewer: Who): RawBuilder<boolean> {
-  return sql`(plans.moderation = 'ok' and (plans.kind <> 'community' or ${belongsTo(viewer, sql`plans.community_id`)}
+  return sql`(plans.moderation = 'ok' and (plans.partner_id is null or plans.partner_id = ${viewer}::uuid)
+    and (plans.kind <> 'community' or ${belongsTo(viewer, sql`plans.community_id`)}
     or (select home.join_mode = 'open' and home.moderation = 'ok' from communities home where home.id = plans.community_id)))`;
 }
 

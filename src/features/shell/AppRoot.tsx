@@ -4,6 +4,7 @@ import { DefaultTheme, SplashScreen, Stack, ThemeProvider } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
+import { awaitFirstProfile } from '@/api/profiles';
 import { queryClient } from '@/api/queryClient';
 import { resumeSession, useSession } from '@/auth/session';
 import { Overlays } from '@/components/overlay/Overlays';
@@ -30,7 +31,7 @@ export function AppRoot(): ReactElement | null {
   useConnectionWatch();
   useSocketConnection();
 
-  useEffect(() => void resumeSession(), []);
+  useEffect(() => void resumeSession(awaitFirstProfile), []);
   useEffect(() => {
     if (!ready) return;
     SplashScreen.hide();

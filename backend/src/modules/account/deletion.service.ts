@@ -3,6 +3,7 @@ import { transact, type Context } from '../../shared/context';
 import { DAY_SECONDS } from '../../shared/rate-limits';
 import { leaveAllCommunities } from '../communities/memberships.service';
 import { removePhotoFiles } from '../photos/photos.service';
+import { endTogetherOf } from '../together/together.service';
 import {
   changeAccountRow,
   deleteAccountRows,
@@ -16,6 +17,7 @@ import { cancelHostedPlans, leaveJoinedPlans, signOutEverywhere } from './withdr
 /** What happens at once, in order and in one transaction. A feature that ties members together adds its step. */
 const DELETION_STEPS: ((ctx: Context, userId: string) => Promise<unknown>)[] = [
   signOutEverywhere,
+  endTogetherOf,
   cancelHostedPlans,
   leaveJoinedPlans,
   leaveAllCommunities,

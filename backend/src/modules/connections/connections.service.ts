@@ -15,7 +15,7 @@ import { conflict, invalid, missing, notAllowed } from '../../shared/refusal';
 import { addToChat, closeChat, postOnBehalf } from '../chat/membership.service';
 import { ACTOR, notify, type NoticeKind } from '../notices/notify';
 import { revoiceReadingsBetween } from '../readings/writing.service';
-import { endTogetherBetween } from '../together/together.service';
+import { endTogetherOf } from '../together/together.service';
 import {
   changeConnectionRow,
   findConnection,
@@ -86,7 +86,7 @@ async function connect(ctx: Context, request: ConnectionRow, reply?: NewConnecti
 }
 
 async function disconnect(ctx: Context, { id, from_id, to_id }: ConnectionRow): Promise<void> {
-  await endTogetherBetween(ctx, from_id, to_id);
+  await endTogetherOf(ctx, from_id, to_id);
   await changeConnectionRow(ctx.db, id, { status: 'removed', conversation_id: null });
   await closeChat(ctx, { type: 'direct', id });
 }

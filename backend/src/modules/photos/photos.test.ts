@@ -70,7 +70,7 @@ test.each([
   ['nothing', async () => Buffer.alloc(0), 'not_a_photo'],
   ['SVG', async () => Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'), 'not_a_photo'],
   ['half a JPEG', async () => (await plainPhoto(900, 900)).subarray(0, 2000), 'damaged_photo'],
-  ['a broken HEIC', async () => Buffer.from('\0\0\0\x18ftypheic and no more'), 'not_a_photo'],
+  ['a broken HEIC', async () => Buffer.from('\0\0\0\x18ftypheic and no more'), 'damaged_photo'],
   ['65 megapixels', () => plainPhoto(8100, 8100), 'too_large'],
   ['26 MB', async () => Buffer.alloc(26 * 1024 * 1024), 'too_large'],
 ])('%s is refused', async (_, bytes, code) => {

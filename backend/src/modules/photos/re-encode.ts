@@ -7,7 +7,8 @@ import { readHeic } from './vision';
 
 const FULL_PIXELS = 1600;
 const THUMB_PIXELS = 320;
-const MOST_WAITING = 50;
+const MOST_WAITING = 30;
+const HEIC_SIGNATURE = /^ftyp(hei[cx]|hev[cx]|m[is]f1)/;
 
 // sharp would otherwise render SVG and a dozen other formats that no phone takes.
 sharp.block({ operation: ['VipsForeignLoad'] });
@@ -28,6 +29,10 @@ function refuseAsNotAPhoto(): never {
   throw invalid('file', 'That file is not a photo. Use a JPEG, PNG, HEIC, WebP or GIF.', 'not_a_photo');
 }
 
+function refuseAsDamaged(): never {
+  throw invalid('file', 'That photo is damaged or cut off. Try another.', 'damaged_photo');
+}
+
 function checkSize({ width, height }: { width: number; height: number }): void {
   if (width * height <= UPLOAD_LIMITS.megapixels * 1e6) return;
   throw new Refusal(413, 'too_large', `The photo has more than ${UPLOAD_LIMITS.megapixels} megapixels.`);
@@ -36,8 +41,8 @@ function checkSize({ width, height }: { width: number; height: number }): void {
 async function openPhoto(upload: Buffer): Promise<Sharp> {
   if (upload.length === 0) refuseAsNotAPhoto();
   // sharp's own builds have no decoder for an iPhone's HEIC.
-  if (upload.toString('latin1', 4, 8) === 'ftyp') {
-    const { pixels, ...size } = await readHeic(upload).catch(refuseAsNotAPhoto);
+  if (HEIC_SIGNATURE.test(upload.toString('latin1', 4, 12))) {
+    const { pixels, ...size } = await readHeic(upload).catch(refuseAsDamaged);
     checkSize(size);
     return sharp(pixels, { raw: { ...size, channels: 4 } });
   }
@@ -53,9 +58,7 @@ async function renditionsOf(upload: Buffer): Promise<Renditions> {
     .flatten({ background: 'white' })
     .jpeg({ quality: 82 })
     .toBuffer()
-    .catch(() => {
-      throw invalid('file', 'That photo is damaged or cut off. Try another.', 'damaged_photo');
-    });
+    .catch(refuseAsDamaged);
   return { full, thumb: await sharp(full).resize(THUMB_PIXELS, THUMB_PIXELS).jpeg({ quality: 78 }).toBuffer() };
 }
 

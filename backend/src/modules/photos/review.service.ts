@@ -2,6 +2,7 @@ import { transact, type Context } from '../../shared/context';
 import { tellMembers } from '../../socket/rooms';
 import { notify, type NoticeKind } from '../notices/notify';
 import { recheckCompleteness } from '../profiles/profiles.queries';
+import { dropUnbackedBadge } from '../verification/verification.queries';
 import { photoBytes } from './photos.service';
 import { awaitsScreening, holdPhoto, setPhotoModeration } from './review.queries';
 import { explicitnessOf } from './vision';
@@ -19,6 +20,7 @@ export function decidePhoto(ctx: Context, photoId: string, approve: boolean): Pr
     await recheckCompleteness(ctx.db, photo.user_id);
     tellMembers(ctx, [photo.user_id], 'photo:reviewed', { id: photoId });
     if (approve) return true;
+    await dropUnbackedBadge(ctx.db, photo.user_id);
     const text = "One of your photos doesn't meet our rules, so others can't see it.";
     await notify(ctx, { to: [photo.user_id], kind: REJECTED, link: EDITED_AT[photo.purpose], text });
     return true;

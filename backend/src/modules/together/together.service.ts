@@ -148,10 +148,9 @@ export function moveTogether(ctx: Context, actorId: string, id: string, move: Mo
   });
 }
 
-/** Together rests on the pair's connection, and ends with it, unannounced. */
-export async function endTogetherBetween(ctx: Context, one: string, other: string): Promise<void> {
-  const shared = (await lockTogethersOf(ctx.db, [one, other])).find(
-    (together) => isIn(together, one) && isIn(together, other),
-  );
+/** Together rests on the pair's connection, and ends with it, unannounced. Without a partner, it ends whichever there is. */
+export async function endTogetherOf(ctx: Context, memberId: string, partnerId = memberId): Promise<void> {
+  const present = await lockTogethersOf(ctx.db, [memberId, partnerId]);
+  const shared = present.find((together) => isIn(together, memberId) && isIn(together, partnerId));
   if (shared) await setStatus(ctx, shared, 'ended');
 }

@@ -23,7 +23,6 @@ export async function dropUnbackedBadge(db: Database, userId: string): Promise<v
   await sql`
     update profiles set verification = 'none', verified_at = null
     where user_id = ${userId} and verified_at is not null and not exists (
-      select from photos where photos.user_id = ${userId} and purpose = 'profile' and created_at <= verified_at)`.execute(
-    db,
-  );
+      select from photos where photos.user_id = ${userId} and purpose = 'profile' and moderation <> 'rejected'
+        and created_at <= verified_at)`.execute(db);
 }
