@@ -14,7 +14,7 @@ export const newReportBody = z.object({
 });
 export type NewReportBody = z.output<typeof newReportBody>;
 
-export type ReportStatus = 'open' | 'actioned' | 'dismissed';
+export type ReportState = 'open' | 'actioned' | 'dismissed';
 
 export interface ReportTarget {
   type: (typeof REPORT_TARGETS)[number];
@@ -23,7 +23,7 @@ export interface ReportTarget {
 
 export interface ReportReceipt {
   id: string;
-  status: ReportStatus;
+  status: ReportState;
 }
 
 export interface SnapshotMessage {

@@ -1,7 +1,7 @@
 import type { Generated } from 'kysely';
 
 import type { ReportReason } from '../../../../contract/catalog';
-import type { ReportSnapshot, ReportStatus, ReportTarget } from '../../../../contract/reports';
+import type { ReportSnapshot, ReportState, ReportTarget } from '../../../../contract/reports';
 import type { DefaultedInstant, Instant, Json } from './columns';
 
 export interface ReportTables {
@@ -15,7 +15,7 @@ export interface ReportTables {
     reason: ReportReason;
     urgent: Generated<boolean>;
     note: string | null;
-    status: Generated<ReportStatus>;
+    status: Generated<ReportState>;
     snapshot: Json<ReportSnapshot>;
     created_at: DefaultedInstant;
     closed_at: Instant | null;

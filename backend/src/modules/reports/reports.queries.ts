@@ -1,6 +1,6 @@
 import { sql, type Insertable } from 'kysely';
 
-import type { ReportReceipt, ReportStatus, ReportTarget } from '../../../../contract/reports';
+import type { ReportReceipt, ReportState, ReportTarget } from '../../../../contract/reports';
 import type { Database } from '../../database/connection';
 import type { Tables } from '../../database/tables';
 
@@ -49,7 +49,7 @@ export async function tallyReports(db: Database, { type, id }: ReportTarget): Pr
 export async function closeOpenReports(
   db: Database,
   { type, id }: ReportTarget,
-  status: ReportStatus,
+  status: ReportState,
   now: Date,
 ): Promise<number> {
   const { numUpdatedRows } = await db
