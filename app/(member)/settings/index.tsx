@@ -1,3 +1,3 @@
 import { deferred } from '@/features/shell/deferred';
 
-export default deferred('SettingsScreen');
+export default deferred('SettingsMenuScreen');

@@ -32,6 +32,9 @@ export function readCursor<Position>(cursor: string | undefined, position: z.Zod
   }
 }
 
+/** As we write them: in UTC, and in a year that PostgreSQL reads back. */
+export const cursorInstant = z.iso.datetime({ offset: true }).regex(/^2.*(Z|\+00:00)$/);
+
 /** The position in a list that is ordered by an instant, then by id. */
-export const instantAndId = z.tuple([z.iso.datetime({ offset: true }).startsWith('2'), z.guid()]);
+export const instantAndId = z.tuple([cursorInstant, z.guid()]);
 export type InstantAndId = z.output<typeof instantAndId>;

@@ -10,7 +10,7 @@ import { PAGE_SIZE } from '../../../../contract/limits';
 import type { PlanSummary } from '../../../../contract/plans';
 import { cellOf } from '../../shared/cells';
 import { transact, type Context } from '../../shared/context';
-import { instantAndId, pageOf, readCursor, type Listing } from '../../shared/paging';
+import { cursorInstant, instantAndId, pageOf, readCursor, type Listing } from '../../shared/paging';
 import { missing } from '../../shared/refusal';
 import { checkOwnPhoto } from '../photos/photos.service';
 import { knownPlace } from '../places/known-place';
@@ -28,7 +28,7 @@ import { checkIsMember, lockAsAdmin } from './community-access';
 import { findCommunityPlans } from './community-plans.queries';
 import { admit } from './memberships.service';
 
-const ownPosition = z.tuple([z.enum(OWN_STATUSES), z.iso.datetime({ offset: true }).startsWith('2'), z.guid()]);
+const ownPosition = z.tuple([z.enum(OWN_STATUSES), cursorInstant, z.guid()]);
 
 export async function showCommunity(ctx: Context, viewerId: string, communityId: string): Promise<CommunityDetail> {
   const community = await findCommunityDetail(ctx.db, viewerId, communityId);

@@ -57,7 +57,7 @@ function NoticeSwitchRow({
   );
 }
 
-export function NotificationsScreen(): ReactElement {
+export function NoticeSwitchesScreen(): ReactElement {
   const t = useStrings(settingsStrings);
   return (
     <Screen title={t('rows.notifications')}>

@@ -11,7 +11,7 @@ import { settingsStrings } from '@/i18n/en/settings';
 
 import { SignOutRow } from './SignOutRow';
 
-export function SettingsScreen(): ReactElement {
+export function SettingsMenuScreen(): ReactElement {
   const t = useStrings(settingsStrings);
   const link = (label: Parameters<typeof t>[0], icon: IconName, href: Href): ReactElement => (
     <Row title={t(label)} icon={icon} onPress={() => router.push(href)} />
