@@ -7,6 +7,7 @@ const START_TIMEOUT_MS = 80_000;
 
 export interface ServerProcess {
   url: string;
+  pid: number;
   /** Asks it to shut down, unless the signal says otherwise, and gives its exit code. */
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
@@ -40,7 +41,7 @@ export async function startServerProcess(
   const deadline = Date.now() + START_TIMEOUT_MS;
   while (child.exitCode === null && Date.now() < deadline) {
     const health = await fetch(`${url}/health`).catch(() => undefined);
-    if (health?.ok) return { url, stop };
+    if (health?.ok) return { url, pid: child.pid!, stop };
     await sleep(100);
   }
   await stop();
