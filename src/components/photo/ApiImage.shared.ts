@@ -4,6 +4,8 @@ export interface ApiImageProps {
   /** A photo's `url`, as the API gives it. */
   path: string;
   thumb?: boolean;
+  /** Fits the picture inside its frame, in place of cropping it. */
+  whole?: boolean;
   /** Leave out for a picture that only decorates. */
   label?: string;
   style?: StyleProp<ImageStyle>;

@@ -9,13 +9,14 @@ import { sizedPath, type ApiImageProps } from './ApiImage.shared';
 
 onSessionEnd(() => void Promise.allSettled([Image.clearMemoryCache(), Image.clearDiskCache()]));
 
-export function ApiImage({ path, thumb, label = '', style }: ApiImageProps): ReactElement {
+export function ApiImage({ path, thumb, whole, label = '', style }: ApiImageProps): ReactElement {
   const token = useSession((session) => session.token);
   return (
     <Image
       source={token && { uri: API_ORIGIN + sizedPath(path, thumb), headers: { Authorization: `Bearer ${token}` } }}
       alt={label}
       accessible={label !== ''}
+      contentFit={whole ? 'contain' : 'cover'}
       recyclingKey={path}
       cachePolicy="memory-disk"
       style={[{ backgroundColor: colors.field }, style]}

@@ -10,13 +10,14 @@ import { sizedPath, type ApiImageProps } from './ApiImage.shared';
 
 const KEY = 'photo-file';
 const COVER = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' } as const;
+const WHOLE = { ...COVER, objectFit: 'contain' } as const;
 
 queryClient.getQueryCache().subscribe(({ type, query }) => {
   if (type === 'removed' && query.queryKey[0] === KEY && query.state.data) URL.revokeObjectURL(query.state.data);
 });
 
 /** An `<img>` can't send the token, so each photo is fetched once and shown from memory. */
-export function ApiImage({ path, thumb, label = '', style }: ApiImageProps): ReactElement {
+export function ApiImage({ path, thumb, whole, label = '', style }: ApiImageProps): ReactElement {
   const url = sizedPath(path, thumb);
   const { data: src } = useQuery({
     queryKey: [KEY, url],
@@ -27,7 +28,7 @@ export function ApiImage({ path, thumb, label = '', style }: ApiImageProps): Rea
   });
   return (
     <View style={[{ backgroundColor: colors.field, overflow: 'hidden' }, style]}>
-      {src && <img src={src} alt={label} draggable={false} style={COVER} />}
+      {src && <img src={src} alt={label} draggable={false} style={whole ? WHOLE : COVER} />}
     </View>
   );
 }

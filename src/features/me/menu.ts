@@ -33,6 +33,7 @@ export const ME_MENU: { title: TextKey; rows: MenuRow[] }[] = [
       { label: 'rows.signs', icon: 'planet-outline', href: '/signs' },
       { label: 'rows.verification', icon: 'shield-checkmark-outline', href: '/verification' },
       { label: 'rows.settings', icon: 'settings-outline', href: '/settings' },
+      { label: 'rows.staff', icon: 'file-tray-full-outline', href: '/staff', shownTo: (me) => me.is_staff },
     ],
   },
 ];

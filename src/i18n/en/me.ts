@@ -17,5 +17,6 @@ export const meStrings = defineStrings('me', {
     signs: 'Your signs',
     verification: 'Verification',
     settings: 'Settings',
+    staff: 'Staff',
   },
 });
