@@ -6,6 +6,8 @@ export interface ApiImageProps {
   thumb?: boolean;
   /** Fits the picture inside its frame, in place of cropping it. */
   whole?: boolean;
+  /** Never written to the phone's disk. */
+  memoryOnly?: boolean;
   /** Leave out for a picture that only decorates. */
   label?: string;
   style?: StyleProp<ImageStyle>;

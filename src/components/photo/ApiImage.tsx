@@ -9,7 +9,7 @@ import { sizedPath, type ApiImageProps } from './ApiImage.shared';
 
 onSessionEnd(() => void Promise.allSettled([Image.clearMemoryCache(), Image.clearDiskCache()]));
 
-export function ApiImage({ path, thumb, whole, label = '', style }: ApiImageProps): ReactElement {
+export function ApiImage({ path, thumb, whole, memoryOnly, label = '', style }: ApiImageProps): ReactElement {
   const token = useSession((session) => session.token);
   return (
     <Image
@@ -18,7 +18,7 @@ export function ApiImage({ path, thumb, whole, label = '', style }: ApiImageProp
       accessible={label !== ''}
       contentFit={whole ? 'contain' : 'cover'}
       recyclingKey={path}
-      cachePolicy="memory-disk"
+      cachePolicy={memoryOnly ? 'memory' : 'memory-disk'}
       style={[{ backgroundColor: colors.field }, style]}
     />
   );

@@ -53,7 +53,7 @@ export function Transcript({ messages, markedId }: { messages: NamedMessage[]; m
 
 /** Never cropped, since what breaks a rule may be at the edge. */
 export function WholePhoto({ id, label }: { id: string; label: string }): ReactElement {
-  return <ApiImage whole path={staffPhotoPath(id)} label={label} style={styles.photo} />;
+  return <ApiImage whole memoryOnly path={staffPhotoPath(id)} label={label} style={styles.photo} />;
 }
 
 export function PhotoGrid({ ids, labelOf }: { ids: string[]; labelOf: (number: number) => string }): ReactElement {

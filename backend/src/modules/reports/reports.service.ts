@@ -11,7 +11,7 @@ import { findEvidence, findHolders } from './evidence.queries';
 import { findMetMembers } from './met.queries';
 import { closeOpenReports, lockReportsOn, tallyReports, upsertReport } from './reports.queries';
 
-async function hideOrRestore(ctx: Context, target: ReportTarget, hidden: boolean): Promise<void> {
+export async function hideOrRestore(ctx: Context, target: ReportTarget, hidden: boolean): Promise<void> {
   await setHidden(ctx, target, hidden);
   await outdateViews(ctx, await findHolders(ctx.db, target));
 }

@@ -4,7 +4,7 @@ import type { Context } from '../../shared/context';
 import { conflict, missing } from '../../shared/refusal';
 import { lockAccount } from '../account/account.queries';
 import { correctBirthDate, liftSuspension, suspendMember } from '../account/account.service';
-import { setHidden } from '../screening/review.service';
+import { hideOrRestore } from '../reports/reports.service';
 import { actAsStaff, type Outcome } from './decisions.service';
 import { findLogEntry, markUndone } from './log.queries';
 
@@ -57,7 +57,7 @@ export async function undoLogged(ctx: Context, staffId: string, entryId: string)
     }
     if (entry.action === 'suspend') return lift(ctx, id);
     const target = { type: entry.target_type as ReportTarget['type'], id };
-    await setHidden(ctx, target, false);
+    await hideOrRestore(ctx, target, false);
     await markUndone(ctx.db, 'hide', target);
     return { action: 'restore', target, memberId: entry.member_id };
   });
