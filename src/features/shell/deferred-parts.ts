@@ -33,8 +33,6 @@ export { StaffScreen } from '@/features/staff/StaffScreen';
 export { TicketScreen } from '@/features/support/TicketScreen';
 export { SupportScreen } from '@/features/support/SupportScreen';
 export { NewTicketScreen } from '@/features/support/NewTicketScreen';
-export { SupportScreen } from '@/features/support/SupportScreen';
-export { TicketScreen } from '@/features/support/TicketScreen';
 export { TogetherScreen } from '@/features/together/TogetherScreen';
 export { TravelScreen } from '@/features/travel/TravelScreen';
 export { VerificationScreen } from '@/features/verification/VerificationScreen';
