@@ -14,6 +14,7 @@ import { discoverQuery } from './discover';
 import { idField, oneOf, pageQuery, placeIdField, typedText } from './fields';
 import type { Photo } from './photos';
 import { usernameField, type MemberCard } from './profiles';
+import type { MayBeHeld } from './screening';
 
 const editable = z.object({
   name: typedText({ label: 'The name', max: COMMUNITY_LIMITS.name }),
@@ -60,7 +61,7 @@ export interface Membership {
   since: string;
 }
 
-export interface CommunitySummary {
+export interface CommunitySummary extends MayBeHeld {
   id: string;
   name: string;
   type: CommunityType;

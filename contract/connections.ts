@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { INTERESTS, type Interest } from './catalog';
 import { CONNECTION_LIMITS } from './connections-limits';
 import { idField, oneOf, pageQuery, typedText } from './fields';
+import type { MayBeHeld } from './screening';
 
 const request = z.object({ to_id: idField('The member'), kind: oneOf(['social', 'romantic'], 'The kind') });
 
@@ -34,7 +35,7 @@ export const connectionsQuery = pageQuery.extend({
 export type ConnectionsQuery = z.output<typeof connectionsQuery>;
 
 /** As one of its two members sees it. A declined request stays `pending` for whoever sent it. */
-export interface Connection {
+export interface Connection extends MayBeHeld {
   id: string;
   status: ConnectionStatus;
   direction: 'sent' | 'received';

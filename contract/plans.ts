@@ -5,6 +5,7 @@ import { idField, instantField, oneOf, pageQuery, placeIdField, typedText } from
 import { PLAN_LIMITS } from './limits';
 import type { Photo } from './photos';
 import type { MemberCard } from './profiles';
+import type { MayBeHeld } from './screening';
 
 function wallClockField(label: string) {
   const error = `${label} must be a real date and time, written as YYYY-MM-DDTHH:mm.`;
@@ -79,7 +80,7 @@ export interface JoinRequest extends RequestState {
 }
 
 /** A plan in a list. It never holds the venue or the pin. */
-export interface PlanSummary {
+export interface PlanSummary extends MayBeHeld {
   id: string;
   title: string;
   category: Category;
@@ -114,6 +115,8 @@ export interface PlanDetail extends PlanSummary {
   photo: Photo | null;
   /** Confirmed guests. A one-to-one plan names its guest only to the two people in it. */
   attendees: MemberCard[];
+  /** Set while the message of the viewer's own request is held. */
+  request_held?: MayBeHeld['held'];
   /** For the host only: waiting and confirmed requests. */
   requests?: JoinRequest[];
   /** The rest is for the host and confirmed guests only. */

@@ -6,6 +6,7 @@ import { clockTimeField, dateField, geohashField, oneOf, placeIdField, typedText
 import { PROFILE_LIMITS, USERNAME_PATTERN } from './limits';
 import type { Photo } from './photos';
 import type { ListedPlace } from './places';
+import type { MayBeHeld } from './screening';
 import { SIGNS, type Body, type Sign } from './zodiac';
 
 const { interests: interestCount } = PROFILE_LIMITS;
@@ -89,7 +90,7 @@ export interface MemberProfile extends MemberCard, CommonGround {
   photos: Photo[];
 }
 
-export interface OwnProfile {
+export interface OwnProfile extends MayBeHeld {
   id: string;
   email: string;
   status: AccountStatus;

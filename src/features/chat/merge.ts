@@ -19,10 +19,13 @@ export type Arrival =
 export const EMPTY_THREAD: Thread = { messages: [], through: null, older: null };
 
 function joined(thread: Thread, incoming: SentMessage[]): Thread {
-  const bySeq = new Map([...thread.messages, ...incoming].map((message) => [message.seq, message]));
+  const known = [...thread.messages, ...incoming].sort((a, b) => a.seq - b.seq);
+  const seqs = new Set(known.map(({ seq }) => seq));
+  // An approved message comes again with a later number, which replaces its first.
+  const byId = new Map(known.map((message) => [message.id, message]));
   let { through } = thread;
-  while (through !== null && bySeq.has(through + 1)) through += 1;
-  return { ...thread, through, messages: [...bySeq.values()].sort((a, b) => a.seq - b.seq) };
+  while (through !== null && seqs.has(through + 1)) through += 1;
+  return { ...thread, through, messages: [...byId.values()].sort((a, b) => a.seq - b.seq) };
 }
 
 const past = (seq: number | null, messages: SentMessage[]): SentMessage[] =>
@@ -30,7 +33,11 @@ const past = (seq: number | null, messages: SentMessage[]): SentMessage[] =>
 
 /** Arrivals may repeat, overlap and come in any order. */
 export function mergeArrival(thread: Thread, arrival: Arrival): Thread {
-  if (arrival.kind === 'live') return joined(thread, past(thread.through, [arrival.message]));
+  if (arrival.kind === 'live') {
+    // An approved message may keep its number, among those that are already here.
+    const isBeforeFirst = thread.older !== null && arrival.message.seq < (thread.messages[0]?.seq ?? 0);
+    return isBeforeFirst ? thread : joined(thread, [arrival.message]);
+  }
   const { data, next, through_seq } = arrival.page;
 
   switch (arrival.kind) {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Tag } from '@/components/Tag';
+import { HeldTag } from '@/features/screening/HeldMarks';
 import { useStrings } from '@/i18n';
 import { communityStrings } from '@/i18n/en/communities';
 import { space } from '@/theme';
@@ -29,7 +30,8 @@ export function CommunityTags({ community, waiting = 0, withMode = true }: Props
         <Tag tone={TONES[membership.status]} label={t(`standings.${rankOf(membership) ?? membership.status}`)} />
       )}
       {waiting > 0 && <Tag tone="warning" label={t('waiting', { count: waiting })} />}
-      {community.under_review && <Tag tone="warning" label={t('underReview')} />}
+      <HeldTag held={community.held} />
+      {community.under_review && !community.held && <Tag tone="warning" label={t('underReview')} />}
       {community.is_sample && <Tag label={t('sample')} />}
     </View>
   );

@@ -3,6 +3,7 @@ import type { Connection } from '@contract/connections';
 import type { ReactElement } from 'react';
 
 import { Text } from '@/components/Text';
+import { HeldTag } from '@/features/screening/HeldMarks';
 import { useStrings } from '@/i18n';
 import { connectionStrings } from '@/i18n/en/connections';
 
@@ -21,7 +22,8 @@ export function ConnectionContext({ connection }: { connection: Connection }): R
       <Text variant="captionBold" color="accent">
         {t(`standing.${standing}`)} · {t(`kinds.${kind}`)}
       </Text>
-      {status !== 'accepted' && <Text>{beginnings[context_type]}</Text>}
+      {status !== 'accepted' && !!context_ref && <Text>{beginnings[context_type]}</Text>}
+      {status !== 'accepted' && <HeldTag held={connection.held} />}
     </>
   );
 }

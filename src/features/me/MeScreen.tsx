@@ -5,6 +5,7 @@ import { useMe } from '@/api/profiles';
 import { Row, RowGroup } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { QueryView } from '@/components/state/QueryView';
+import { HeldNote } from '@/features/screening/HeldMarks';
 import { useStrings } from '@/i18n';
 import { meStrings } from '@/i18n/en/me';
 
@@ -21,6 +22,7 @@ export function MeScreen(): ReactElement {
         {(me) => (
           <>
             <OwnCard me={me} />
+            <HeldNote held={me.held} editable />
             {ME_MENU.map(({ title, rows }) => (
               <RowGroup key={title} title={t(title)}>
                 {rows

@@ -47,12 +47,14 @@ export function PersonDetails({ person, own }: { person: MemberProfile; own: boo
           <ConnectionContext connection={connection} />
         </Card>
       )}
-      <Card filled>
-        <Text variant="captionBold" color="secondary">
-          {PROMPTS.find(({ id }) => id === person.prompt_id)?.label}
-        </Text>
-        <Text variant="header">{person.prompt_answer}</Text>
-      </Card>
+      {!!person.prompt_answer && (
+        <Card filled>
+          <Text variant="captionBold" color="secondary">
+            {PROMPTS.find(({ id }) => id === person.prompt_id)?.label}
+          </Text>
+          <Text variant="header">{person.prompt_answer}</Text>
+        </Card>
+      )}
       <RowGroup
         title={
           interestsInCommon.length ? t('profile.inCommon', { count: interestsInCommon.length }) : t('profile.interests')

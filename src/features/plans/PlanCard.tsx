@@ -8,6 +8,7 @@ import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
 import { Tag, type Tone } from '@/components/Tag';
 import { Text } from '@/components/Text';
+import { HeldTag } from '@/features/screening/HeldMarks';
 import { useStrings } from '@/i18n';
 import { planStrings } from '@/i18n/en/plans';
 import { space } from '@/theme';
@@ -51,6 +52,7 @@ export function PlanCard({ plan, withDay }: { plan: ListedPlan; withDay?: boolea
           >{`${plan.area_name} · ${t(`kinds.${plan.for_two ? 'for_two' : plan.kind}`)}`}</Text>
         </View>
       </View>
+      <HeldTag held={plan.held} />
       <View style={styles.foot}>
         <View style={[styles.line, styles.host]}>
           <Avatar member={plan.host} size={24} />

@@ -13,7 +13,7 @@ import {
   type ChatRef,
   type Seat,
 } from './membership.queries';
-import { announceMessage, storeMessage } from './sending.service';
+import { announceMessage, storeMessage, type Screening } from './sending.service';
 
 /** For the modules that own plans, communities and connections to call inside their transactions. */
 
@@ -61,7 +61,16 @@ export async function deleteChat(ctx: Context, chat: ChatRef): Promise<void> {
 }
 
 /** Posts text that a member wrote elsewhere, such as a connection's message. Add the chat's members first. */
-export async function postOnBehalf(ctx: Context, chat: ChatRef, senderId: string, body: string): Promise<void> {
+export async function postOnBehalf(
+  ctx: Context,
+  chat: ChatRef,
+  senderId: string,
+  body: string,
+  screening?: Screening,
+): Promise<void> {
   const conversation_id = await openChat(ctx, chat);
-  announceMessage(ctx, await storeMessage(ctx, senderId, { conversation_id, client_id: randomUUID(), body }));
+  announceMessage(
+    ctx,
+    await storeMessage(ctx, senderId, { conversation_id, client_id: randomUUID(), body }, screening),
+  );
 }

@@ -2,13 +2,14 @@ import { sql } from 'kysely';
 
 import type { ChatMember, MessageAck, OutgoingMessage } from '../../../../contract/chat';
 import type { Database } from '../../database/connection';
-import type { Moderation } from '../../database/tables/columns';
 import { notBlocked } from '../../database/visibility';
+import type { TextFindings } from '../screening/rules/score';
 import { chatMemberCard, chatsOf, takesMessages } from './chat-visibility';
 
 export interface NewMessage extends OutgoingMessage {
   sender_id: string;
-  moderation: Moderation;
+  /** Set when the message is to be held. */
+  findings: TextFindings | null;
   created_at: Date;
 }
 
@@ -28,7 +29,13 @@ export interface SendOutcome extends Omit<MessageAck, 'id' | 'client_id'> {
  * makes numbers commit in order, and a failed insert takes its number back, so there are no gaps.
  */
 export async function insertMessage(db: Database, message: NewMessage): Promise<SendOutcome> {
-  const { conversation_id, sender_id, client_id, body, moderation, created_at } = message;
+  const { conversation_id, sender_id, client_id, body, findings, created_at } = message;
+  const moderation = findings ? 'flagged' : 'ok';
+  const hold = findings
+    ? sql`, held as (
+      insert into held_texts (target_type, target_id, field, author_id, text, rules, urgent, created_at)
+      select 'message', id, 'body', ${sender_id}, ${body}, ${findings.rules}, ${findings.urgent}, created_at from stored)`
+    : sql``;
   const ackColumns = sql`id, conversation_id, seq, moderation, created_at`;
   // Someone in a block with a plan's host has lost its chat, whoever is writing.
   const host = sql`(select host_id from plans join numbered on numbered.plan_id = plans.id)`;
@@ -47,7 +54,7 @@ export async function insertMessage(db: Database, message: NewMessage): Promise<
       insert into messages (conversation_id, seq, sender_id, client_id, body, moderation, created_at)
       select id, last_seq, ${sender_id}, ${client_id}, ${body}, ${moderation}, ${created_at} from numbered
       returning ${ackColumns}
-    )
+    )${hold}
     select checks.*, message.*, ${chatMemberCard(sql`null::uuid`, sender_id)} as sender,
       to_json(array(select user_id from conversation_members
         where conversation_id = ${conversation_id} and left_seq is null

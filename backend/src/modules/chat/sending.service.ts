@@ -1,9 +1,9 @@
 import type { SentMessage, MessageAck, OutgoingMessage } from '../../../../contract/chat';
 import { isDuplicate } from '../../database/errors';
-import type { Moderation } from '../../database/tables/columns';
 import type { Context } from '../../shared/context';
 import { conflict, notAllowed, type Refusal } from '../../shared/refusal';
 import { tellMembers } from '../../socket/rooms';
+import { findingsIn } from '../screening/rules/score';
 import { insertMessage, type NewMessage, type SendOutcome } from './sending.queries';
 
 export interface StoredMessage {
@@ -13,9 +13,9 @@ export interface StoredMessage {
   recipients: string[];
 }
 
-/** Every message passes through here before it is stored. */
-function moderationOf(_body: string): Moderation {
-  return 'ok';
+export interface Screening {
+  /** The text has already passed screening or review. */
+  passed: boolean;
 }
 
 function refusalFor({ sender_active, takes_messages }: SendOutcome): Refusal {
@@ -24,9 +24,15 @@ function refusalFor({ sender_active, takes_messages }: SendOutcome): Refusal {
   return conflict('member_unavailable', 'This member is no longer available.');
 }
 
-export async function storeMessage(ctx: Context, senderId: string, outgoing: OutgoingMessage): Promise<StoredMessage> {
+export async function storeMessage(
+  ctx: Context,
+  senderId: string,
+  outgoing: OutgoingMessage,
+  screening?: Screening,
+): Promise<StoredMessage> {
   const { client_id, body } = outgoing;
-  const row: NewMessage = { ...outgoing, sender_id: senderId, moderation: moderationOf(body), created_at: ctx.now() };
+  const findings = screening?.passed ? null : findingsIn(body);
+  const row: NewMessage = { ...outgoing, sender_id: senderId, findings, created_at: ctx.now() };
   const outcome = await insertMessage(ctx.db, row).catch((error: unknown) => {
     if (!isDuplicate(error)) throw error;
     // Its twin was stored in the same moment, and a second try finds it.

@@ -9,6 +9,7 @@ import { mayViewCommunity, mayViewMember, photoPassed } from '../../database/vis
 import { chatIdFor } from '../chat/membership.queries';
 import { photoJson } from '../photos/photos.queries';
 import { memberCard } from '../profiles/member-card';
+import { textAsSeenBy } from '../screening/own-texts';
 import { communitySummaryColumns, waitingCountColumn } from './community-summary';
 
 export type CommunityRow = Selectable<Tables['communities']>;
@@ -29,7 +30,8 @@ export async function findRepeatedCommunity(db: Database, wanted: NewCommunity):
   const { owner_id, client_id, name, type, join_mode, city_id, description = '' } = wanted;
   const same = client_id
     ? sql`client_id = ${client_id}`
-    : sql`(name, type, join_mode, city_id, description) = (${name}, ${type}, ${join_mode}, ${city_id}, ${description})`;
+    : sql`(${textAsSeenBy(owner_id!, 'community', 'name')}, type, join_mode, city_id, ${textAsSeenBy(owner_id!, 'community', 'description')})
+        = (${name}, ${type}, ${join_mode}, ${city_id}, ${description})`;
   const { rows } = await sql<{
     id: string;
   }>`select id from communities where owner_id = ${owner_id} and ${same}`.execute(db);

@@ -15,6 +15,7 @@ import { missing } from '../../shared/refusal';
 import { checkOwnPhoto } from '../photos/photos.service';
 import { knownPlace } from '../places/known-place';
 import { lockProfile } from '../profiles/profiles.queries';
+import { screenTexts } from '../screening/screening.service';
 import {
   changeCommunityRow,
   findCommunityDetail,
@@ -71,6 +72,7 @@ export async function foundCommunity(ctx: Context, ownerId: string, body: NewCom
 
     if (body.cover_id) await checkOwnPhoto(ctx, ownerId, body.cover_id, 'cover', 'cover_id');
     const { id } = await insertCommunity(ctx.db, wanted);
+    await screenTexts(ctx, { type: 'community', id }, ownerId, wanted);
     await admit(ctx, { community_id: id, user_id: ownerId }, 'admin');
     return id;
   });
@@ -88,7 +90,8 @@ export async function changeCommunity(
     // The present cover may be another admin's photo.
     if (body.cover_id && body.cover_id !== before.cover_id)
       await checkOwnPhoto(ctx, adminId, body.cover_id, 'cover', 'cover_id');
-    await changeCommunityRow(ctx.db, communityId, { ...body, ...cityColumns(ctx, body.city_id ?? before.city_id) });
+    const fields = await screenTexts(ctx, { type: 'community', id: communityId }, adminId, body);
+    await changeCommunityRow(ctx.db, communityId, { ...fields, ...cityColumns(ctx, body.city_id ?? before.city_id) });
   });
   return showCommunity(ctx, adminId, communityId);
 }

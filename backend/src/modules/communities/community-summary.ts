@@ -1,10 +1,12 @@
 import { sql, type RawBuilder } from 'kysely';
 
 import { blockedWith, mayViewMember, photoPassed } from '../../database/visibility';
+import { heldMarks, textAsSeenBy } from '../screening/own-texts';
 
 /** The columns of a CommunitySummary, from the table `communities`. The query must still ask `mayViewCommunity`. */
 export function communitySummaryColumns(viewerId: string): RawBuilder<unknown> {
-  return sql`communities.id, communities.name, communities.type, communities.join_mode, communities.description,
+  return sql`communities.id, communities.type, communities.join_mode, ${heldMarks(viewerId, 'community')} as held,
+    ${textAsSeenBy(viewerId, 'community', 'name')} as name, ${textAsSeenBy(viewerId, 'community', 'description')} as description,
     communities.city, communities.is_sample, communities.moderation <> 'ok' as under_review,
     (select '/photos/' || photos.id from photos where photos.id = communities.cover_id and ${photoPassed(viewerId)}) as cover_url,
     communities.member_count - (select count(*) from memberships unseen

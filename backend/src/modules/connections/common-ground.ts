@@ -2,6 +2,7 @@ import { sql, type RawBuilder } from 'kysely';
 
 import { CONNECTION_LIMITS } from '../../../../contract/connections-limits';
 import { mayViewPlan, type Who } from '../../database/visibility';
+import { heldMarks, textAsSeenBy } from '../screening/own-texts';
 
 /** SQL for what two members have between them, which other modules' queries use too. */
 
@@ -24,7 +25,8 @@ export function statusSeenBy(viewerId: string): RawBuilder<string> {
 
 /** The columns of a Connection, from the table `connections`. */
 export function connectionColumns(viewerId: string): RawBuilder<unknown> {
-  return sql`connections.id, ${statusSeenBy(viewerId)} as status, connections.kind, context_type, context_ref,
+  return sql`connections.id, ${statusSeenBy(viewerId)} as status, connections.kind, context_type,
+    ${textAsSeenBy(viewerId, 'connection', 'context_ref')} as context_ref, ${heldMarks(viewerId, 'connection')} as held,
     case when from_id = ${viewerId} then 'sent' else 'received' end as direction, conversation_id, connections.created_at,
     (select title from plans
       where plans.id = (case when context_type = 'plan' then context_ref end)::uuid and ${mayViewPlan(viewerId)}) as plan_title`;

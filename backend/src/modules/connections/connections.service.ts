@@ -15,6 +15,7 @@ import { conflict, invalid, missing, notAllowed } from '../../shared/refusal';
 import { addToChat, closeChat, postOnBehalf } from '../chat/membership.service';
 import { ACTOR, notify, type NoticeKind } from '../notices/notify';
 import { revoiceReadingsBetween } from '../readings/writing.service';
+import { screenTexts, takeWaitingText } from '../screening/screening.service';
 import { endTogetherOf } from '../together/together.service';
 import {
   changeConnectionRow,
@@ -73,7 +74,12 @@ async function connect(ctx: Context, request: ConnectionRow, reply?: NewConnecti
   const kind = reply?.kind === 'social' ? 'social' : request.kind;
   await changeConnectionRow(ctx.db, id, { status: 'accepted', kind, conversation_id });
 
-  if (request.context_type === 'message') await postOnBehalf(ctx, chat, from_id, request.context_ref);
+  if (request.context_type === 'message') {
+    // One that is still held becomes a held chat message. One that was rejected is empty here.
+    const waiting = await takeWaitingText(ctx, id);
+    if (waiting) await postOnBehalf(ctx, chat, from_id, waiting);
+    else if (request.context_ref) await postOnBehalf(ctx, chat, from_id, request.context_ref, { passed: true });
+  }
   if (reply?.context_type === 'message') await postOnBehalf(ctx, chat, to_id, reply.context_ref);
   if (kind === 'romantic') await revoiceReadingsBetween(ctx, from_id, to_id);
   await notify(ctx, {
@@ -112,6 +118,7 @@ export function askToConnect(ctx: Context, askerId: string, body: NewConnectionB
       return findConnection(ctx.db, askerId, theirs.id);
     }
     const { id } = await insertConnection(ctx.db, { ...body, from_id: askerId, created_at: ctx.now() });
+    if (body.context_type === 'message') await screenTexts(ctx, { type: 'connection', id }, askerId, body);
     await notify(ctx, {
       to: [body.to_id],
       kind: REQUESTED,

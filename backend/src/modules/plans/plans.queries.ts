@@ -1,4 +1,4 @@
-import { sql, type Insertable, type Selectable, type Updateable } from 'kysely';
+import { sql, type Insertable, type RawBuilder, type Selectable, type Updateable } from 'kysely';
 
 import { PAGE_SIZE } from '../../../../contract/limits';
 import type { OwnPlan, PlanDetail } from '../../../../contract/plans';
@@ -16,6 +16,7 @@ import type { InstantAndId } from '../../shared/paging';
 import { chatIdFor } from '../chat/membership.queries';
 import { photoJson } from '../photos/photos.queries';
 import { memberCard } from '../profiles/member-card';
+import { heldMarks, textAsSeenBy } from '../screening/own-texts';
 import { planSummaryColumns } from './plan-summary';
 
 export type PlanRow = Selectable<Tables['plans']>;
@@ -42,9 +43,10 @@ export async function findPlanByClientId(db: Database, hostId: string, clientId:
 
 /** For clients that send no `client_id`: a plan with no guests yet and the same in every way is a repeat. */
 export async function findTwinPlan(db: Database, plan: Insertable<Tables['plans']>): Promise<string | undefined> {
+  const typed = (field: string): RawBuilder<string> => textAsSeenBy(plan.host_id, 'plan', field);
   const { rows } = await sql<{ id: string }>`
     select id from plans where host_id = ${plan.host_id} and status <> 'cancelled' and confirmed_count = 0
-      and (title, kind, category, starts_at, ends_at, place_id, place_name, spots, description)
+      and (${typed('title')}, kind, category, starts_at, ends_at, place_id, ${typed('place_name')}, spots, ${typed('description')})
         = (${plan.title}, ${plan.kind}, ${plan.category}, ${plan.starts_at}, ${plan.ends_at}, ${plan.place_id},
           ${plan.place_name}, ${plan.spots}, ${plan.description ?? ''})
       and (community_id, partner_id) is not distinct from (${plan.community_id ?? null}, ${plan.partner_id ?? null})`.execute(
@@ -75,14 +77,18 @@ export async function findPlanDetail(
   const guestCard = memberCard(viewerId, sql`guest.user_id`);
   const visibleGuests = sql`plan_requests guest where guest.plan_id = plans.id and ${mayViewMember(viewerId, sql`guest.user_id`)}`;
   const { rows } = await sql<PlanDetailRow>`
-    select ${planSummaryColumns(viewerId, now)}, plans.description, plans.community_id, plans.place_id,
+    select ${planSummaryColumns(viewerId, now)}, ${textAsSeenBy(viewerId, 'plan', 'description')} as description,
+      (select ${heldMarks(viewerId, 'request')} from plan_requests
+        where plan_id = plans.id and user_id = ${viewerId}) as request_held,
+      plans.community_id, plans.place_id,
       plans.moderation = 'hidden' or (select moderation <> 'ok' from users where id = plans.host_id) as under_review,
       (select json_build_object('id', communities.id, 'name', communities.name, 'joined', ${belongsTo(viewerId, sql`communities.id`)})
         from communities where communities.id = plans.community_id and ${mayViewCommunity(viewerId)}) as community,
       (select ${photoJson} from photos where photos.id = plans.photo_id and ${photoPassed(viewerId)}) as photo,
       (select coalesce(json_agg(${guestCard} order by guest.updated_at, guest.id), '[]') from ${visibleGuests}
         and guest.status = 'confirmed' and (plans.kind <> 'one_to_one' or ${isGoing(viewerId)})) as attendees,
-      (select json_build_object('place_name', plans.place_name, 'lat', plans.lat, 'lng', plans.lng, 'reading_opt_in', party.reading_opt_in,
+      (select json_build_object('place_name', ${textAsSeenBy(viewerId, 'plan', 'place_name')},
+          'lat', plans.lat, 'lng', plans.lng, 'reading_opt_in', party.reading_opt_in,
           'conversation_id', ${chatIdFor(viewerId, 'plan', sql`plans.id`)})
         from plan_party party where party.plan_id = plans.id and party.user_id = ${viewerId}) as for_party,
       case when plans.host_id = ${viewerId} then (

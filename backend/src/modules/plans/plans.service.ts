@@ -12,6 +12,7 @@ import { checkOwnPhoto } from '../photos/photos.service';
 import { knownPlace } from '../places/known-place';
 import { lockProfile } from '../profiles/profiles.queries';
 import { rewriteReadingsOf } from '../readings/writing.service';
+import { screenTexts } from '../screening/screening.service';
 import { tellOfCancellation, tellOfChange, tellOfProposal } from './plan-notices';
 import { checkCommunityNamed, checkNotOver, checkTerms, statusAfterChange } from './plan-rules';
 import {
@@ -89,6 +90,7 @@ export async function publishPlan(
     if (twin) return twin;
 
     const { id } = await insertPlan(ctx.db, plan);
+    await screenTexts(ctx, { type: 'plan', id }, hostId, plan);
     await addToChat(ctx, { type: 'plan', id }, hostId);
     if (partner_id) await tellOfProposal(ctx, { id, host_id: hostId }, partner_id);
     if (body.community_id) await tellOfCommunityPlan(ctx, body.community_id, { id, host_id: hostId });
@@ -103,7 +105,7 @@ export async function changePlan(
   planId: string,
   body: PlanChangeBody,
 ): Promise<PlanDetail> {
-  const { starts_local, ends_local, kind, ...fields } = body;
+  const { starts_local, ends_local, kind, ...typed } = body;
   await transact(ctx, async (ctx) => {
     const before = await lockHostedPlan(ctx, hostId, planId);
     checkNotOver(before, ctx.now());
@@ -112,9 +114,10 @@ export async function changePlan(
 
     const area = body.place_id ? areaColumns(knownPlace(ctx, body.place_id, 'place_id')) : undefined;
     const schedule = resolveSchedule(body, (area ?? before).timezone, ctx.now(), before);
+    const fields = await screenTexts(ctx, { type: 'plan', id: planId }, hostId, typed);
     // A pin left over from the old venue would send guests to the wrong door.
     const moved =
-      (area && area.place_id !== before.place_id) || (body.place_name && body.place_name !== before.place_name);
+      (area && area.place_id !== before.place_id) || (fields.place_name && fields.place_name !== before.place_name);
     const change = { ...(moved ? { lat: null, lng: null } : {}), ...fields, ...area, ...schedule };
     const wanted = { ...before, ...change };
     checkTerms(wanted);

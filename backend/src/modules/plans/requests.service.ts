@@ -5,6 +5,7 @@ import { addToChat, hasFormerMembers, removeFromChat } from '../chat/membership.
 import { checkIsMember } from '../communities/community-access';
 import { findMembership } from '../communities/memberships.queries';
 import { queueReadingsFor } from '../readings/writing.service';
+import { screenTexts } from '../screening/screening.service';
 import { tellOfMove, tellOfRequest } from './plan-notices';
 import { checkNotOver, checkTakesGuests, statusAfterChange } from './plan-rules';
 import { changePlanRow, lockPlan, type PlanRow } from './plans.queries';
@@ -48,6 +49,7 @@ export function askToJoin(
 
     const request = await insertRequest(ctx.db, planId, guestId, message || null);
     if (!request) throw conflict('already_requested', 'You have already asked to join this plan.');
+    if (message) await screenTexts(ctx, { type: 'request', id: request.id }, guestId, { message });
     await tellOfRequest(ctx, plan, guestId);
     return request;
   });

@@ -1,12 +1,13 @@
 import { sql, type RawBuilder, type Selectable, type Updateable } from 'kysely';
 
 import type { Photo } from '../../../../contract/photos';
-import type { MemberProfile } from '../../../../contract/profiles';
+import type { MemberProfile, OwnProfile } from '../../../../contract/profiles';
 import type { Database } from '../../database/connection';
 import type { Tables } from '../../database/tables';
 import { mayViewMember, photoPassed } from '../../database/visibility';
 import { commonGroundColumns } from '../connections/common-ground';
 import { photoJson } from '../photos/photos.queries';
+import { heldMarks, textAsSeenBy } from '../screening/own-texts';
 import { cardColumns } from './member-card';
 
 export type ProfileRow = Selectable<Tables['profiles']>;
@@ -17,11 +18,19 @@ function profilePhotos(viewerId: string): RawBuilder<Photo[]> {
     where photos.user_id = profiles.user_id and photos.purpose = 'profile' and ${photoPassed(viewerId)})`;
 }
 
+type AsTyped = Pick<OwnProfile, 'display_name' | 'prompt_answer' | 'held'>;
+
 export function findOwnProfile(
   db: Database,
   userId: string,
 ): Promise<
-  ProfileRow & { complete: boolean; under_review: boolean; suspension_reason: string | null; photos: Photo[] }
+  ProfileRow & {
+    complete: boolean;
+    under_review: boolean;
+    suspension_reason: string | null;
+    photos: Photo[];
+    as_typed: AsTyped;
+  }
 > {
   return db
     .selectFrom('profiles')
@@ -29,6 +38,12 @@ export function findOwnProfile(
     .selectAll('profiles')
     .select(['users.profile_complete as complete', 'users.suspension_reason', profilePhotos(userId).as('photos')])
     .select(sql<boolean>`users.moderation = 'hidden'`.as('under_review'))
+    .select(
+      sql<AsTyped>`json_build_object('display_name', ${textAsSeenBy(userId, 'profile', 'display_name')},
+      'prompt_answer', ${textAsSeenBy(userId, 'profile', 'prompt_answer')}, 'held', ${heldMarks(userId, 'profile')})`.as(
+        'as_typed',
+      ),
+    )
     .where('user_id', '=', userId)
     .executeTakeFirstOrThrow();
 }

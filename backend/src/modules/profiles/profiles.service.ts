@@ -16,6 +16,7 @@ import { DAY_SECONDS, type RateRule } from '../../shared/rate-limits';
 import { conflict, invalid, missing } from '../../shared/refusal';
 import { isStaff, type Viewer } from '../auth/viewer';
 import { knownPlace } from '../places/known-place';
+import { screenTexts } from '../screening/screening.service';
 import {
   changeProfileRow,
   findMemberProfile,
@@ -48,10 +49,14 @@ export function suggestSignsFor(ctx: Context, birth: SignSuggestionBody): SignSu
 }
 
 export async function showOwnProfile(ctx: Context, viewer: Viewer): Promise<OwnProfile> {
-  const { user_id, sun_sign_chosen, verified_at, is_sample, ...profile } = await findOwnProfile(ctx.db, viewer.id);
+  const { user_id, sun_sign_chosen, verified_at, is_sample, as_typed, ...profile } = await findOwnProfile(
+    ctx.db,
+    viewer.id,
+  );
   const placeOf = (id: number | null): OwnProfile['city'] => (id && ctx.places.byId(id)) || null;
   return {
     ...profile,
+    ...as_typed,
     id: user_id,
     email: viewer.email,
     status: viewer.status,
@@ -99,7 +104,7 @@ export async function saveOwnProfile(ctx: Context, viewer: Viewer, body: Profile
   await transact(ctx, async (ctx) => {
     const current = await lockProfile(ctx.db, viewer.id);
     await changeProfileRow(ctx.db, viewer.id, {
-      ...fields,
+      ...(await screenTexts(ctx, { type: 'profile', id: viewer.id }, viewer.id, fields)),
       ...location,
       ...sunChange(ctx, current, body),
     } as ProfileChange);

@@ -8,6 +8,7 @@ import { isRefusal } from '@/components/state/States';
 import { Note } from '@/components/Tag';
 import { OverlapNote } from '@/features/safety/OverlapNote';
 import { SafetyMenu } from '@/features/safety/SafetyMenu';
+import { HeldNote } from '@/features/screening/HeldMarks';
 import { useStrings } from '@/i18n';
 import { communityStrings } from '@/i18n/en/communities';
 import { useServerEvent } from '@/realtime/events';
@@ -51,7 +52,10 @@ function CommunityBody({ community }: { community: CommunityDetail }): ReactElem
   return (
     <>
       <CommunityHeading community={community} />
-      {community.under_review && <Note tone="warning" icon="eye-off-outline" label={t('detail.review')} />}
+      <HeldNote held={community.held} editable />
+      {community.under_review && !community.held && (
+        <Note tone="warning" icon="eye-off-outline" label={t('detail.review')} />
+      )}
       {community.membership?.status === 'active' ? (
         <>
           <OverlapNote type="community" id={community.id} />

@@ -13,6 +13,7 @@ import { ChatButton } from '@/features/chat/ChatButton';
 import { PlanReadings } from '@/features/reading/PlanReadings';
 import { OverlapNote } from '@/features/safety/OverlapNote';
 import { SafetyMenu } from '@/features/safety/SafetyMenu';
+import { HeldNote } from '@/features/screening/HeldMarks';
 import { useStrings } from '@/i18n';
 import { planStrings } from '@/i18n/en/plans';
 import { offerNotifications } from '@/notifications/offerNotifications';
@@ -57,6 +58,8 @@ function PlanBody({ plan }: { plan: PlanDetail }): ReactElement {
   return (
     <>
       <PlanHeading plan={plan} />
+      <HeldNote held={plan.held} editable={live} />
+      <HeldNote held={plan.request_held} />
       {isGoing(standing) && <PlanNotice plan={plan} />}
       {isGoing(standing) && <OverlapNote type="plan" id={plan.id} />}
       {plan.under_review && <Note tone="warning" icon="eye-off-outline" label={t('underReview')} />}
