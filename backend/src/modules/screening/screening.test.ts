@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { expect, test } from 'vitest';
+import { afterEach, expect, test } from 'vitest';
 
 import { listen, planChat, say, threadOf } from '../../testing/chats';
 import { dataOf, type ApiCaller } from '../../testing/client';
@@ -11,6 +11,9 @@ import { decideHeldText, setHidden } from './review.service';
 
 const server = serverForSuite();
 const BAD = 'Send nudes';
+
+// One test's approved title must not turn up in the next one's Discover.
+afterEach(() => server.ownerSql(`update plans set moderation = 'hidden'`));
 
 const queueOf = ({ id }: { id: string }) =>
   server.ctx.db
@@ -138,7 +141,7 @@ test('a held chat message is queued once, and approval delivers it as the newest
   const { host, guests, chatId } = await planChat(server);
   const [sender, reader] = await Promise.all([host, guests[0]].map(listen));
   const clientId = randomUUID();
-  for (const _try of [1, 2]) {
+  for (let tries = 0; tries < 2; tries++) {
     expect(await say(sender.socket, chatId, 'I will hurt you', clientId)).toMatchObject({ moderation: 'flagged' });
   }
   await say(sender.socket, chatId, 'Sorry');
