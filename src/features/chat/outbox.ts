@@ -1,5 +1,6 @@
 import type { OutgoingMessage } from '@contract/chat';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { useShallow } from 'zustand/react/shallow';
@@ -8,6 +9,8 @@ import { onSessionEnd, useSession } from '@/auth/session';
 
 /** Keeps the stored queue within what Android holds under one key. */
 export const OUTBOX_CAPACITY = 200;
+
+const STORAGE_KEY = 'local-plans.outbox';
 
 export interface QueuedMessage extends OutgoingMessage {
   sender_id: string;
@@ -20,12 +23,15 @@ export interface QueuedMessage extends OutgoingMessage {
 /** Later releases must open what this one stored: a change of shape needs a new `version` and a `migrate`. */
 export const useOutbox = create(
   persist<{ queue: QueuedMessage[] }>(() => ({ queue: [] }), {
-    name: 'local-plans.outbox',
+    name: STORAGE_KEY,
     version: 1,
     storage: createJSONStorage(() => AsyncStorage),
   }),
 );
 
+// Another browser tab shares the stored queue, and would otherwise have its messages written over.
+if (Platform.OS === 'web')
+  addEventListener('storage', ({ key }) => key === STORAGE_KEY && useOutbox.persist.rehydrate());
 onSessionEnd(() => useOutbox.setState({ queue: [] }));
 
 const isOwn = (message: QueuedMessage): boolean => message.sender_id === useSession.getState().userId;

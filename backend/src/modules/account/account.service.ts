@@ -6,7 +6,7 @@ import { invalid, missing } from '../../shared/refusal';
 import { notify, type NoticeKind } from '../notices/notify';
 import { changeProfileRow, lockProfile } from '../profiles/profiles.queries';
 import { changeAccountRow, lockAccount } from './account.queries';
-import { cancelHostedPlans, signOutEverywhere } from './withdrawal';
+import { cancelHostedPlans, leaveJoinedPlans, outdateCopiesOf, signOutEverywhere } from './withdrawal';
 
 /** What staff can do to an account. */
 
@@ -26,7 +26,9 @@ export function suspendMember(ctx: Context, userId: string, reason: string): Pro
     await changeAccountRow(ctx.db, userId, { status: 'suspended', suspension_reason: reason });
     if (already) return;
     await signOutEverywhere(ctx, userId);
+    await outdateCopiesOf(ctx, userId);
     await cancelHostedPlans(ctx, userId);
+    await leaveJoinedPlans(ctx, userId, { keepPast: true });
   });
 }
 

@@ -69,3 +69,13 @@ test('deletion, confirmed twice at once, takes the member out of everything once
     { kind: 'plan_cancelled', actor: null },
   ]);
 });
+
+test('a suspended guest gives up their spot, and the host’s app is told to drop its copies', async () => {
+  const [host, guest] = [await newMember(server), await newMember(server)];
+  const plan = await newPlan(host);
+  await confirmGuest(host, guest, plan.id);
+  const outdated = nextEvent(await host.connect(), 'view:changed');
+  await suspendMember(server.ctx, guest.id, 'Threats');
+  await outdated;
+  expect(await dataOf(host.get(`/plans/${plan.id}`))).toMatchObject({ status: 'open', spots_left: 1 });
+});

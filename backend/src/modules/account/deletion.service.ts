@@ -12,11 +12,12 @@ import {
   findPhotoIdsOf,
   lockAccount,
 } from './account.queries';
-import { cancelHostedPlans, leaveJoinedPlans, signOutEverywhere } from './withdrawal';
+import { cancelHostedPlans, leaveJoinedPlans, outdateCopiesOf, signOutEverywhere } from './withdrawal';
 
 /** What happens at once, in order and in one transaction. A feature that ties members together adds its step. */
 const DELETION_STEPS: ((ctx: Context, userId: string) => Promise<unknown>)[] = [
   signOutEverywhere,
+  outdateCopiesOf,
   endTogetherOf,
   cancelHostedPlans,
   leaveJoinedPlans,
