@@ -1,4 +1,5 @@
 import { accountJobs } from './modules/account/account.jobs';
+import { castJobs } from './modules/casts/casts.jobs';
 import { noticeJobs } from './modules/notices/notices.jobs';
 import { photoJobs } from './modules/photos/photos.jobs';
 import { readingJobs } from './modules/readings/readings.jobs';
@@ -10,6 +11,7 @@ export const JOBS: JobHandler[] = [
   // A line for each module.
   ...upkeepJobs,
   ...accountJobs,
+  ...castJobs,
   ...noticeJobs,
   ...photoJobs,
   ...readingJobs,

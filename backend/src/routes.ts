@@ -1,8 +1,10 @@
 import { sql } from 'kysely';
 
 import { accountRoutes } from './modules/account/account.routes';
+import { assistantRoutes } from './modules/assistant/assistant.routes';
 import { signInRoutes } from './modules/auth/auth.routes';
 import { blockRoutes } from './modules/blocks/blocks.routes';
+import { castRoutes } from './modules/casts/casts.routes';
 import { catalogRoutes } from './modules/catalog/catalog.routes';
 import { chatRoutes } from './modules/chat/chat.routes';
 import { communityRoutes } from './modules/communities/communities.routes';
@@ -48,6 +50,8 @@ export const ROUTES: Route[] = [
   ...reportRoutes,
   ...planRoutes,
   ...chatRoutes,
+  ...castRoutes,
+  ...assistantRoutes,
   ...communityRoutes,
   ...readingRoutes,
   ...travelRoutes,

@@ -14,5 +14,6 @@ export const TOPICS: Record<NoticeTopic, Topic> = {
   messages: { icon: 'chatbubble', stale: [] },
   connections: { icon: 'person-add', stale: ['person', 'connections', 'together'] },
   communities: { icon: 'people', stale: ['communities'] },
+  forecasts: { icon: 'sunny', stale: ['cast'] },
   account: { icon: 'shield-checkmark', stale: ['me'] },
 };

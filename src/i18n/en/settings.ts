@@ -30,6 +30,7 @@ export const settingsStrings = defineStrings('settings', {
       messages: 'Messages',
       connections: 'Connections',
       communities: 'Communities',
+      forecasts: 'Morning forecast',
       email: 'E-mail',
     },
     emailHint: 'Confirmations, changes and cancellations',

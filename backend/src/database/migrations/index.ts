@@ -11,6 +11,7 @@ import { reportsScript } from './080-reports';
 import { heldTextsScript } from './085-held-texts';
 import { staffLogScript } from './095-staff-log';
 import { travelTogetherScript } from './120-travel-together';
+import { todayScript } from './110-today';
 
 /** Run in the order of their names. A released script is never edited: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -27,4 +28,5 @@ export const MIGRATIONS: Record<string, string> = {
   '085-support': supportScript,
   '095-staff-log': staffLogScript,
   '120-travel-together': travelTogetherScript,
+  '110-today': todayScript,
 };

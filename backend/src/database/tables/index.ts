@@ -9,6 +9,7 @@ import type { ReadingTables } from './readings';
 import type { ReportTables } from './reports';
 import type { StaffTables } from './staff';
 import type { SupportTables } from './support';
+import type { TodayTables } from './today';
 import type { TravelTogetherTables } from './travel-together';
 
 export type Tables = ChatTables &
@@ -22,4 +23,5 @@ export type Tables = ChatTables &
   ReportTables &
   StaffTables &
   SupportTables &
+  TodayTables &
   TravelTogetherTables;

@@ -7,6 +7,7 @@ import type { Database } from '../../database/connection';
 import type { Tables } from '../../database/tables';
 import { mayViewMember } from '../../database/visibility';
 import { acceptedKind } from '../connections/common-ground';
+import { chartJson } from '../profiles/chart';
 
 const pairConnection = sql`${acceptedKind(sql`readings.user_a`, sql`readings.user_b`)} as connection`;
 
@@ -39,8 +40,7 @@ export interface ReadingFacts extends Pick<ReadingInput, 'a' | 'b' | 'first_meet
 
 function readerJson(column: 'user_a' | 'user_b'): ReturnType<typeof sql<Reader>> {
   return sql<Reader>`(select json_strip_nulls(json_build_object('name', display_name, 'interests', interests, 'intent', intent,
-    'signs', json_build_object('sun', sun_sign, 'moon', moon_sign, 'rising', rising_sign,
-      'mercury', mercury_sign, 'venus', venus_sign, 'mars', mars_sign)))
+    'signs', ${chartJson}))
     from profiles where user_id = ${sql.ref(`readings.${column}`)})`;
 }
 
