@@ -22,8 +22,8 @@ export function DialogHost(): ReactElement | null {
     return (
       <SheetFrame title={dialog.menu.title} onClose={dismiss}>
         <View>
-          {dialog.menu.options.map(({ value, label, ...look }) => (
-            <Row key={label} title={label} trailing={null} onPress={() => dialog.answer(value)} {...look} />
+          {dialog.menu.options.map(({ value, label, ...look }, position) => (
+            <Row key={position} title={label} trailing={null} onPress={() => dialog.answer(value)} {...look} />
           ))}
         </View>
       </SheetFrame>

@@ -25,18 +25,24 @@ function litPart(phase: MoonPhase): string {
   return `M0 ${-R}A${R} ${R} 0 0 ${Number(waxing)} 0 ${R}A${(Math.abs(bulge) * R).toFixed(2)} ${R} 0 0 ${Number(waxing !== crescent)} 0 ${-R}z`;
 }
 
+export function MoonDisc({ phase }: { phase: MoonPhase }): ReactElement {
+  return (
+    <View aria-hidden>
+      <Svg width={60} height={60} viewBox="-30 -30 60 60">
+        <Circle r={29} fill={night.glass} />
+        <Circle r={R} fill={night.sky} fillOpacity={0.6} stroke={night.goldLine} />
+        <Path d={litPart(phase)} fill={colors.gold} />
+      </Svg>
+    </View>
+  );
+}
+
 export function MoonCard({ sky }: { sky: Sky }): ReactElement {
   const t = useStrings(readingStrings);
   return (
     <View accessible style={styles.card}>
       <NightGround />
-      <View aria-hidden>
-        <Svg width={60} height={60} viewBox="-30 -30 60 60">
-          <Circle r={29} fill={night.glass} />
-          <Circle r={R} fill={night.sky} fillOpacity={0.6} stroke={night.goldLine} />
-          <Path d={litPart(sky.phase)} fill={colors.gold} />
-        </Svg>
-      </View>
+      <MoonDisc phase={sky.phase} />
       <View style={styles.words}>
         <Text variant="captionBold" color="gold">
           {t('sky.title')}

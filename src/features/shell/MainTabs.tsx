@@ -73,6 +73,7 @@ export function MainTabs(): ReactElement {
         }}
       />
       <Tabs.Screen name="create" options={{ tabBarButton: () => <CreateButton /> }} />
+      <Tabs.Screen name="today" options={{ title: t('tabs.today'), tabBarIcon: tabIcon('sunny', 'sunny-outline') }} />
       <Tabs.Screen name="me" options={{ title: t('tabs.me'), tabBarIcon: tabIcon('person', 'person-outline') }} />
     </Tabs>
   );

@@ -36,3 +36,4 @@ export { NewTicketScreen } from '@/features/support/NewTicketScreen';
 export { TogetherScreen } from '@/features/together/TogetherScreen';
 export { TravelScreen } from '@/features/travel/TravelScreen';
 export { VerificationScreen } from '@/features/verification/VerificationScreen';
+export { TodayScreen } from '@/features/today/TodayScreen';

@@ -6,6 +6,7 @@ import { skyOfDay, writeForecast } from '../../astrology/forecast';
 import { transact, type Context } from '../../shared/context';
 import { localTime } from '../../shared/local-time';
 import type { Viewer } from '../auth/viewer';
+import { viewpointOf } from '../discover/viewpoint';
 import { notify, type NoticeKind } from '../notices/notify';
 import {
   deleteCastsBefore,
@@ -29,7 +30,8 @@ export async function todaysCast(ctx: Context, viewer: Viewer): Promise<DailyCas
   const now = ctx.now();
   const zone = viewer.timezone!;
   const { date } = localTime(now, zone);
-  const { chart, interests, written, opening } = await findToday(ctx.db, viewer.id, date, viewer.geohash5!, now);
+  const { cell } = viewpointOf(viewer, now);
+  const { chart, interests, written, opening } = await findToday(ctx.db, viewer.id, date, cell, now);
   if (!written) {
     const sky = skyOfDay(date, zone);
     await insertCasts(ctx.db, sky, [viewer.id], [writeForecast(chart, viewer.id, sky)]);

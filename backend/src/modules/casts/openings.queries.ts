@@ -46,7 +46,7 @@ export function openingFor(cell: string, now: Date): RawBuilder<Opening | null> 
       where left(area_geohash5, 4) = ${cell.slice(0, 4)} and status <> 'cancelled'
         and starts_at between ${after('1 hour')} and ${after(`${DISCOVER_LIMITS.days} days`)}
       order by starts_at, id limit ${sql.lit(NEARBY_CANDIDATES)}) plans
-    where status = 'open' and kind <> 'community' and category <> 'date'
+    where status = 'open' and kind <> 'community' and partner_id is null and category <> 'date'
       and ${sql.lit(JSON.stringify(CATEGORY_INTERESTS))}::jsonb -> category ?| me.interests
       and (select true from plan_requests asked where asked.plan_id = plans.id and asked.user_id = ${me}) is null
       and not ${isGoing(me)} and ${mayViewPlan(me)}

@@ -10,6 +10,7 @@ import { inputStyles } from '@/components/form/Field';
 import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
+import { MessageDraftButton } from '@/features/assistant/MessageDraftButton';
 import { useStrings } from '@/i18n';
 import { chatStrings } from '@/i18n/en/chat';
 import { colors, radius, size, space } from '@/theme';
@@ -74,6 +75,7 @@ export function Composer({
         </View>
       )}
       <View style={styles.bar}>
+        {canSend && <MessageDraftButton chatId={chatId} />}
         <View style={[inputStyles.box, styles.pill, focused && inputStyles.focused, !!tooLong && inputStyles.invalid]}>
           <TextInput
             ref={input}

@@ -12,6 +12,7 @@ import { usePhotoUpload } from '@/components/photo/usePhotoUpload';
 import { Screen } from '@/components/Screen';
 import { Note } from '@/components/Tag';
 import { Text } from '@/components/Text';
+import { PlanDraftButton } from '@/features/assistant/PlanDraftButton';
 import { useOnline } from '@/hooks/useOnline';
 import { useStrings } from '@/i18n';
 import { planFormStrings } from '@/i18n/en/plan-form';
@@ -100,7 +101,7 @@ export function PlanForm({ initial, published, forTwo = published?.for_two, save
 
   return (
     <FormProvider {...form}>
-      <Screen title={t(`${mode}.title`)} footer={footer} scrollRef={scroll}>
+      <Screen title={t(`${mode}.title`)} actions={!published && <PlanDraftButton />} footer={footer} scrollRef={scroll}>
         <Note
           tone="accent"
           icon="eye-outline"

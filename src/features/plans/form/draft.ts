@@ -31,7 +31,10 @@ export interface PlanDraft {
 
 /** Values for a new plan that came in a link, so any of them may be missing or wrong. */
 export type PlanSuggestion = Partial<
-  Record<'title' | 'category' | 'kind' | 'community_id' | 'together_id' | 'description' | 'starts_local', unknown>
+  Record<
+    'title' | 'category' | 'kind' | 'community_id' | 'together_id' | 'description' | 'starts_local' | 'minutes',
+    unknown
+  >
 >;
 
 const USUAL = { start: '19:00', minutes: 120, noticeHours: 2, spots: 4, communitySpots: 20 };
@@ -72,6 +75,7 @@ export function newDraft(area: Area | null, suggestion: PlanSuggestion = {}): Pl
   const category = CATEGORIES.find((known) => known === suggestion.category) ?? null;
   const suggested = textOf(suggestion.starts_local);
   const starts = turnClock(suggested, 0, 'day') === suggested ? suggested : nextEvening(area?.timezone ?? phoneZone());
+  const minutes = Number(suggestion.minutes);
   const community_id = textOf(suggestion.community_id) || null;
   const ownKind = suggestion.kind === 'group' && category !== 'date' ? 'group' : 'one_to_one';
   return {
@@ -82,7 +86,7 @@ export function newDraft(area: Area | null, suggestion: PlanSuggestion = {}): Pl
     spots: community_id ? USUAL.communitySpots : USUAL.spots,
     day: dayPart(starts),
     start: timePart(starts),
-    end: timeAfter(timePart(starts), USUAL.minutes),
+    end: timeAfter(timePart(starts), minutes > 0 && minutes <= PLAN_LIMITS.longestHours * 60 ? minutes : USUAL.minutes),
     area,
     venue: '',
     pin: '',
