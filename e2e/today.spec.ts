@@ -61,6 +61,8 @@ test('a plan is drafted, discarded, drafted again, edited and taken to the form'
   await expect(page.getByText('18 drafts left today')).toBeInViewport();
   await button(page, 'Edit').click();
   await field(page, 'Title').fill('100% hills & views');
+  await button(page, 'Try another').click();
+  await page.getByRole('dialog').getByRole('button', { name: /keep/i }).click();
   await button(page, 'Use').click();
   await expect(page).toHaveURL(/plans\/new/);
   await expect(field(page, 'Title')).toHaveValue('100% hills & views');
@@ -85,7 +87,7 @@ test('a draft in a chat joins what was typed, unsent', async ({ server, openAs }
   const { ben, path, messages } = await connectedPair(server);
   const page = await openAs(ben, path);
   await field(page, 'Message').fill('Good news!');
-  await button(page, 'Draft a message').click();
+  await button(page, 'Ask the assistant').click();
   await ask(page, 'invite her for coffee on Sunday');
   await button(page, 'Use').click();
   await expect(field(page, 'Message')).toHaveValue(/^Good news!\nHi Ana\. .*a coffee on Sunday/);

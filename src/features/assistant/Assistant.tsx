@@ -9,6 +9,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Chip, ChipGroup } from '@/components/Chip';
 import { TextField } from '@/components/form/TextField';
+import { askToDiscard } from '@/components/form/useDiscardGuard';
 import { Segments } from '@/components/Segments';
 import { Note } from '@/components/Tag';
 import { Text } from '@/components/Text';
@@ -27,22 +28,35 @@ interface Props {
   onUse: (draft: AssistantDraft) => unknown;
   /** Called when an answer or a refusal has been laid out, so that it can be brought into view. */
   onAnswered?: () => void;
+  /** Told whether the draft holds words of the member's own. */
+  onEdited?: (edited: boolean) => void;
 }
 
-export function Assistant({ only, chatId, onUse, onAnswered }: Props): ReactElement {
+export function Assistant({ only, chatId, onUse, onAnswered, onEdited }: Props): ReactElement {
   const t = useStrings(assistantStrings);
   const online = useOnline();
   const [kind, setKind] = useState(only ?? 'plan');
   const [prompt, setPrompt] = useState('');
   // Held apart from the call, so that a refused "Try another" keeps the draft in hand.
   const [answer, setAnswer] = useState<AssistantAnswer>();
-  const { mutate, isPending, error, reset } = useMutation({ mutationFn: askAssistant, onSuccess: setAnswer });
+  const { mutate, isPending, error, reset } = useMutation({ mutationFn: askAssistant, onSuccess: show });
+  const [edited, setEdited] = useState(false);
   const promptError = error?.details.prompt;
   const failure = promptError ? null : error;
   const draft = answer?.kind === 'help' ? undefined : answer;
 
-  function ask(): void {
-    if (isPending) return;
+  function markEdited(value: boolean): void {
+    setEdited(value);
+    onEdited?.(value);
+  }
+
+  function show(next?: AssistantAnswer): void {
+    setAnswer(next);
+    markEdited(false);
+  }
+
+  async function ask(): Promise<void> {
+    if (isPending || (edited && !(await askToDiscard()))) return;
     Keyboard.dismiss();
     mutate({ kind, prompt, conversation_id: chatId });
   }
@@ -103,7 +117,13 @@ export function Assistant({ only, chatId, onUse, onAnswered }: Props): ReactElem
       {answer && (
         <View aria-live="polite" onLayout={onAnswered}>
           {draft ? (
-            <DraftCard key={draft.drafts_left} written={draft} onUse={onUse} onDiscard={() => setAnswer(undefined)} />
+            <DraftCard
+              key={draft.drafts_left}
+              written={draft}
+              onUse={onUse}
+              onEdit={() => markEdited(true)}
+              onDiscard={() => show()}
+            />
           ) : (
             <Card filled style={styles.help}>
               <Text role="heading" variant="header">

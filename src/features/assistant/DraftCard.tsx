@@ -17,6 +17,7 @@ import { space } from '@/theme';
 interface Props {
   written: AssistantDraft;
   onUse: (draft: AssistantDraft) => unknown;
+  onEdit: () => void;
   onDiscard: () => void;
 }
 
@@ -33,10 +34,15 @@ function PlanTags({ plan }: { plan: DraftedPlan }): ReactElement {
   );
 }
 
-export function DraftCard({ written, onUse, onDiscard }: Props): ReactElement {
+export function DraftCard({ written, onUse, onEdit, onDiscard }: Props): ReactElement {
   const t = useStrings(assistantStrings);
   const [draft, setDraft] = useState(written);
   const [editing, setEditing] = useState(false);
+
+  function change(next: AssistantDraft): void {
+    setDraft(next);
+    onEdit();
+  }
 
   return (
     <Card style={styles.card}>
@@ -47,7 +53,7 @@ export function DraftCard({ written, onUse, onDiscard }: Props): ReactElement {
             <TextField
               label={t('planTitle')}
               value={draft.plan.title}
-              onChangeText={(title) => setDraft({ ...draft, plan: { ...draft.plan, title } })}
+              onChangeText={(title) => change({ ...draft, plan: { ...draft.plan, title } })}
             />
           ) : (
             <Text variant="header">{draft.plan.title}</Text>
@@ -61,7 +67,7 @@ export function DraftCard({ written, onUse, onDiscard }: Props): ReactElement {
           autoFocus
           label={t(`${draft.kind}.text`)}
           value={draft.text}
-          onChangeText={(text) => setDraft({ ...draft, text })}
+          onChangeText={(text) => change({ ...draft, text })}
         />
       ) : (
         <Text selectable>{draft.text}</Text>

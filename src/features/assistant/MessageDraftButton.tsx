@@ -2,12 +2,11 @@ import type { AssistantDraft } from '@contract/assistant';
 import { useState, type ReactElement } from 'react';
 
 import { IconButton } from '@/components/IconButton';
-import { Sheet } from '@/components/overlay/Sheet';
 import { addToDraft } from '@/features/chat/drafts';
 import { useStrings } from '@/i18n';
 import { assistantStrings } from '@/i18n/en/assistant';
 
-import { Assistant } from './Assistant';
+import { AssistantSheet } from './AssistantSheet';
 
 /** For a chat's composer. */
 export function MessageDraftButton({ chatId }: { chatId: string }): ReactElement {
@@ -21,10 +20,8 @@ export function MessageDraftButton({ chatId }: { chatId: string }): ReactElement
 
   return (
     <>
-      <IconButton bare icon="sparkles-outline" color="accent" label={t('draftMessage')} onPress={() => setOpen(true)} />
-      <Sheet visible={open} title={t('title')} onClose={() => setOpen(false)}>
-        <Assistant only="message" chatId={chatId} onUse={fillComposer} />
-      </Sheet>
+      <IconButton bare icon="sparkles-outline" color="accent" label={t('title')} onPress={() => setOpen(true)} />
+      {open && <AssistantSheet only="message" chatId={chatId} onUse={fillComposer} onClose={() => setOpen(false)} />}
     </>
   );
 }

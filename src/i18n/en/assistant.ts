@@ -26,7 +26,6 @@ export const assistantStrings = defineStrings('assistant', {
   edit: 'Edit',
   discard: 'Discard',
   draft: 'Draft',
-  draftMessage: 'Draft a message',
   left_one: '1 draft left today',
   left_other: '{{count}} drafts left today',
   backAtMidnight: 'You get {{count}} new drafts at midnight.',

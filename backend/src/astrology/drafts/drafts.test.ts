@@ -10,7 +10,7 @@ import { readPrompt } from './read-prompt';
 /** A Wednesday. */
 const clock = '2027-01-06T14:00';
 const asker = { id: 'a', chart: { sun: 'leo' }, interests: ['running', 'film', 'jazz'], clock, turn: 0 };
-const draft = (kind, prompt, given = {}): any => writeDraft(kind, prompt, { ...asker, ...given } as any);
+const draft = (kind, prompt, given = {}) => writeDraft(kind, prompt, { ...asker, ...given });
 
 const VOCABULARY = `coffee run dinner no not today tonight tomorrow sat sunday next week weekend morning night at 7 0:10
   23:50 9pm 31 feb june 12th in 90 days thanks late cancel move to invite confirm date group {outing} 東京`.split(

@@ -101,7 +101,12 @@ export function PlanForm({ initial, published, forTwo = published?.for_two, save
 
   return (
     <FormProvider {...form}>
-      <Screen title={t(`${mode}.title`)} actions={!published && <PlanDraftButton />} footer={footer} scrollRef={scroll}>
+      <Screen
+        title={t(`${mode}.title`)}
+        actions={!published && <PlanDraftButton forTwo={forTwo} />}
+        footer={footer}
+        scrollRef={scroll}
+      >
         <Note
           tone="accent"
           icon="eye-outline"
