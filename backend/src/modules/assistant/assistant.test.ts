@@ -19,9 +19,9 @@ test('exactly 20 of 50 requests at once get a draft, even with rate limits off, 
   const member = await newMember(server);
   server.setClock('2027-05-10T12:00Z');
   const answers = await askMany(member, 50);
-  const left = answers.filter(({ status }) => status === 200).map(({ body }) => body.data.drafts_left);
+  const left = answers.filter(({ status }) => status === 200).map(({ data }) => data.drafts_left);
   expect(left.toSorted((one, other) => one - other)).toEqual([...Array(20).keys()]);
-  expect(await ask(member)).toMatchObject({ status: 429, body: { error: { message: 'Daily draft limit reached' } } });
+  expect(await ask(member)).toMatchObject({ status: 429, error: { message: 'Daily draft limit reached' } });
   expect(await dataOf(ask(member, { prompt: 'he is following me' }))).toEqual({
     kind: 'help',
     text: expect.stringContaining('emergency number'),
