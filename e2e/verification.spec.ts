@@ -31,7 +31,7 @@ test('a face waits for staff, whose approval gives the badge', async ({ server, 
   await press(staff, 'Approve');
   await expect(page.getByRole('heading', { name: 'You are verified' })).toBeVisible();
   const visitor = await openAs(await newMember(server), `/app/people/${member.id}`);
-  await expect(visitor.getByText('Verified', { exact: true })).toBeVisible();
+  await expect(visitor.getByRole('img', { name: 'Verified' })).toBeVisible();
 });
 
 test('a denied camera says how to allow it', async ({ server, openAs }) => {

@@ -4,9 +4,8 @@ import { ROUTES } from './routes';
 import { say } from './testing/chats';
 import { dataOf } from './testing/client';
 import { livedInScene } from './testing/lived-in';
-import { CITY, confirmGuest, newMember, newPlan, readingOf } from './testing/scenes';
+import { CITY, confirmGuest, connectMembers, newMember, newPlan, readingOf } from './testing/scenes';
 import { serverForSuite } from './testing/suite';
-import { connectMembers } from './testing/together';
 
 const server = serverForSuite();
 

@@ -1,7 +1,6 @@
 import { say } from './chats';
 import { dataOf } from './client';
-import { CITY, confirmGuest, eventually, newMember, newPlan, planBody, readingOf } from './scenes';
-import { connectMembers } from './together';
+import { CITY, confirmGuest, connectMembers, eventually, newMember, newPlan, planBody, readingOf } from './scenes';
 
 export const OWNER_NAME = 'Ottoline';
 export const PRIVATE_WORDS = [
@@ -48,7 +47,7 @@ export async function livedInScene(server: { url: string }) {
     requests: await made(`/plans/${plan.id}/requests`, {}, asker),
     readings: reading.id,
     conversations: plan.conversation_id,
-    connections: connection,
+    connections: connection.id,
     together,
     communities: community,
     support: await made('/support/tickets', { subject: 'Hello', body: 'A private thought' }),

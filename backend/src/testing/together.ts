@@ -1,19 +1,11 @@
-import { dataOf, type ApiCaller } from './client';
-import { confirmGuest, newMember, newPlan, type TestMember } from './scenes';
-
-export async function connectMembers(one: ApiCaller, other: TestMember): Promise<string> {
-  const { id } = await dataOf(
-    one.post('/connections', { to_id: other.id, kind: 'social', context_type: 'interest', context_ref: 'jazz' }),
-  );
-  await dataOf(other.post(`/connections/${id}/accept`));
-  return id;
-}
+import { dataOf } from './client';
+import { confirmGuest, connectMembers, newMember, newPlan } from './scenes';
 
 /** Ana and Bo are connected and share a confirmed plan, so either may ask for Together. */
 export async function closePair(server: { url: string }) {
   const [ana, bo] = [await newMember(server, { display_name: 'Ana' }), await newMember(server, { display_name: 'Bo' })];
   await confirmGuest(ana, bo, (await newPlan(ana)).id);
-  return { ana, bo, connectionId: await connectMembers(ana, bo) };
+  return { ana, bo, connectionId: (await connectMembers(ana, bo)).id };
 }
 
 export async function togetherPair(server: { url: string }) {

@@ -1,9 +1,17 @@
 import { expect, test } from 'vitest';
 
 import { dataOf } from '../../testing/client';
-import { confirmGuest, hoursAhead, newMember, newPlan, planBody, readingOf } from '../../testing/scenes';
+import {
+  confirmGuest,
+  connectMembers,
+  hoursAhead,
+  newMember,
+  newPlan,
+  planBody,
+  readingOf,
+} from '../../testing/scenes';
 import { serverForSuite } from '../../testing/suite';
-import { closePair, connectMembers, togetherPair } from '../../testing/together';
+import { closePair, togetherPair } from '../../testing/together';
 
 const server = serverForSuite();
 const ask = (member, other) => member.post('/together', { user_id: other.id });
