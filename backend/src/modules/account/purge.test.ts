@@ -67,6 +67,8 @@ async function useEveryFeature(member: TestMember): Promise<void> {
   await connectMembers(member, friend);
   await newCommunity(member, {}, friend);
   await dataOf(member.post('/together', { user_id: friend.id }));
+  await dataOf(member.get('/cast/today'));
+  await dataOf(member.post('/assistant/draft', { kind: 'plan', prompt: 'coffee tomorrow' }));
   const nextWeek = hoursAhead(7 * 24).slice(0, 10);
   await dataOf(member.put('/me/travel', { city_id: CITY.porto, from: nextWeek, to: nextWeek }));
 

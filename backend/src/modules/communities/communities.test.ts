@@ -22,7 +22,7 @@ test('its founder owns it and is in its chat; an outsider sees only its card', a
     conversation_id: expect.any(String),
   });
   expect(made.membership).toMatchObject({ status: 'active', role: 'admin', owner: true });
-  expect(await dataOf(outsider.get(path))).toEqual({ ...made, membership: null, conversation_id: null });
+  expect(await dataOf(outsider.get(path))).toEqual({ ...made, owner: null, membership: null, conversation_id: null });
   for (const part of ['members', 'plans']) expect((await outsider.get(`${path}/${part}`)).status).toBe(403);
 });
 

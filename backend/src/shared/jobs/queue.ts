@@ -24,13 +24,24 @@ function executorFor(db: Database): PgBoss.Db {
 }
 
 export function openJobQueue(db: Database, log: Logger): JobQueue {
-  const boss = new PgBoss({ db: executorFor(db), archiveCompletedAfterSeconds: 600, deleteAfterHours: 24 });
+  let phase: 'working' | 'stopping' | 'stopped' = 'working';
+  // pg-boss doesn't wait for its last queries, which would fail unheard on a closed database. Their jobs run again.
+  const executeSql: PgBoss.Db['executeSql'] = async (text, values) =>
+    phase === 'stopped' ? new Promise<never>(() => {}) : runSql(db, text, values);
+  const boss = new PgBoss({ db: { executeSql }, archiveCompletedAfterSeconds: 600, deleteAfterHours: 24 });
   boss.on('error', (err) => log.error({ err }, 'job queue failed'));
   const workerIds = new Map<string, string>();
   const wake = (name: string): void => boss.notifyWorker(workerIds.get(name) ?? '');
 
   async function runBatch(ctx: Context, handler: JobHandler, jobs: PgBoss.JobWithMetadata<never>[]): Promise<void> {
-    for (const { id, name, data, retryCount, retryLimit } of jobs) {
+    for (const [position, { id, name, data, retryCount, retryLimit }] of jobs.entries()) {
+      // The rest go back as new jobs, so that a shutdown is quick and costs none of them a try.
+      if (phase !== 'working')
+        return add(
+          ctx,
+          handler.kind as JobKind<object>,
+          jobs.slice(position).map((job) => job.data),
+        );
       try {
         await handler.run(ctx, data);
       } catch (err) {
@@ -67,6 +78,10 @@ export function openJobQueue(db: Database, log: Logger): JobQueue {
         workerIds.set(kind.name, await boss.work<never>(kind.name, options, (jobs) => runBatch(ctx, handler, jobs)));
       }
     },
-    stop: () => boss.stop({ timeout: 10_000, close: false }),
+    async stop() {
+      phase = 'stopping';
+      await boss.stop({ timeout: 10_000, close: false });
+      phase = 'stopped';
+    },
   };
 }
