@@ -21,8 +21,8 @@ function planAs(kind: Opening['kind']): RawBuilder<Opening> {
 }
 
 /** The most pressing one for the `profiles` row named `me`. It is never stored, so it can't outlive what it opens. */
-export function openingFor(cell: string, now: Date): RawBuilder<Opening | null> {
-  const after = (span: string): RawBuilder<Date> => sql`${now}::timestamptz + ${sql.lit(span)}::interval`;
+export function openingFor(cell: RawBuilder<string>, now: RawBuilder<Date>): RawBuilder<Opening | null> {
+  const after = (span: string): RawBuilder<Date> => sql`${now} + ${sql.lit(span)}::interval`;
 
   const request = sql`select ${planAs('request')} from plans
     where host_id = ${me} and status = 'open' and starts_at > ${now} and (
@@ -43,7 +43,7 @@ export function openingFor(cell: string, now: Date): RawBuilder<Opening | null> 
 
   const nearby = sql`select ${planAs('nearby')} from (
       select * from plans
-      where left(area_geohash5, 4) = ${cell.slice(0, 4)} and status <> 'cancelled'
+      where left(area_geohash5, 4) = left(${cell}, 4) and status <> 'cancelled'
         and starts_at between ${after('1 hour')} and ${after(`${DISCOVER_LIMITS.days} days`)}
       order by starts_at, id limit ${sql.lit(NEARBY_CANDIDATES)}) plans
     where status = 'open' and kind <> 'community' and partner_id is null and category <> 'date'
