@@ -1,3 +1,4 @@
+import { decidePhoto } from '../backend/src/modules/photos/review.service';
 import { CITY, dataOf, expect, newMember, plainPhoto, test } from './support';
 import { choosePlace, pickFiles, press, textbox } from './support/sign-up';
 
@@ -42,7 +43,9 @@ test('photos are added, put first and removed, and show their state', async ({ s
   await pickFiles(page, await plainPhoto(), await plainPhoto());
   await expect(page.getByText('3 of 6')).toBeVisible();
   const [first, second, third] = await photoIds();
-  await server.ownerSql(`update photos set moderation = 'rejected' where id = '${second}'`);
+  await expect(page.getByRole('button', { name: 'Photo 3', exact: true })).toBeVisible();
+  await server.ownerSql(`update photos set moderation = 'pending', held_for = 'doubtful' where id = '${third}'`);
+  await decidePhoto(server.ctx, second, false);
   await press(page, 'Photo 3, In review');
   await press(page, /Make it my main photo/);
   await press(page, 'Photo 3, Rejected');
