@@ -2,12 +2,15 @@ import type { Logger } from 'pino';
 
 import type { Settings } from '../config/settings';
 import type { Database, OpenDatabase } from '../database/connection';
+import { isDeadlock } from '../database/errors';
 import type { Gazetteer } from '../modules/places/gazetteer';
 import type { SocketServer } from '../socket/types';
 import type { FileStore } from './files';
 import type { JobQueue } from './jobs/queue';
 import type { Mailer } from './mail';
 import type { RateLimiter } from './rate-limits';
+
+const DEADLOCK_TRIES = 3;
 
 /** Everything outside the process that a service may use. */
 export interface Context {
@@ -36,9 +39,16 @@ export interface Context {
 export async function transact<Result>(ctx: Context, work: (ctx: Context) => Promise<Result>): Promise<Result> {
   if (ctx.db.isTransaction) return work(ctx);
 
-  const effects: (() => void)[] = [];
-  const afterCommit: Context['afterCommit'] = (effect) => void effects.push(effect);
-  const result = await ctx.db.transaction().execute((db) => work({ ...ctx, db, afterCommit }));
-  for (const effect of effects) effect();
-  return result;
+  for (let tries = 1; ; tries++) {
+    const effects: (() => void)[] = [];
+    const afterCommit: Context['afterCommit'] = (effect) => void effects.push(effect);
+    try {
+      const result = await ctx.db.transaction().execute((db) => work({ ...ctx, db, afterCommit }));
+      for (const effect of effects) effect();
+      return result;
+    } catch (error) {
+      // Blocks and deletions lock across features in no one order. PostgreSQL rolls one side back, and it starts over.
+      if (!isDeadlock(error) || tries === DEADLOCK_TRIES) throw error;
+    }
+  }
 }

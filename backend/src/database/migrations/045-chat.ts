@@ -40,7 +40,7 @@ export const chatScript = /* sql */ `
     delete from conversations using conversation_members own
       where own.user_id = old.id and conversations.id = own.conversation_id and type <> 'community' and not exists (
         select from conversation_members other where other.conversation_id = conversations.id and other.user_id <> old.id);
-    update conversations set plan_id = null where plan_id in (select id from plans where host_id = old.id);
+    update conversations set plan_id = null where plan_id in (select id from plans where host_id = old.id or partner_id = old.id);
     update conversations set connection_id = null
       where type = 'direct' and id in (select conversation_id from conversation_members where user_id = old.id);
     return old;

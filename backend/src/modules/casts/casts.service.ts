@@ -30,7 +30,9 @@ export async function todaysCast(ctx: Context, viewer: Viewer): Promise<DailyCas
   const now = ctx.now();
   const zone = viewer.timezone!;
   const { date } = localTime(now, zone);
-  const { cell } = viewpointOf(viewer, now);
+  const view = viewpointOf(viewer, now);
+  // A trip that hasn't begun is no place for something to do this week.
+  const cell = view.dates && view.dates.from > now ? viewer.geohash5! : view.cell;
   const { chart, interests, written, opening } = await findToday(ctx.db, viewer.id, date, cell, now);
   if (!written) {
     const sky = skyOfDay(date, zone);

@@ -1,6 +1,7 @@
 import type { RosterEntry, RosterMove } from '../../../../contract/communities';
 import type { CommunityRole, MembershipStatus } from '../../../../contract/communities-limits';
 import { PAGE_SIZE } from '../../../../contract/limits';
+import type { Moderation } from '../../database/tables/columns';
 import { transact, type Context } from '../../shared/context';
 import { instantAndId, pageOf, readCursor, type Listing } from '../../shared/paging';
 import { conflict, missing, notAllowed, Refusal } from '../../shared/refusal';
@@ -60,6 +61,10 @@ const AS_IT_STANDS: Record<MembershipStatus, string> = {
   removed: 'This person was removed. An admin has to lift that first.',
 };
 
+function checkTakesMembers(moderation: Moderation): void {
+  if (moderation !== 'ok') throw conflict('under_review', "This community is under review, so it can't take members yet.");
+}
+
 export function moveMembership(
   ctx: Context,
   adminId: string,
@@ -68,7 +73,8 @@ export function moveMembership(
   move: Move,
 ): Promise<void> {
   return transact(ctx, async (ctx) => {
-    const { owner_id } = await lockAsAdmin(ctx, adminId, communityId);
+    const { owner_id, moderation } = await lockAsAdmin(ctx, adminId, communityId);
+    if (move === ROSTER_MOVES.approve) checkTakesMembers(moderation);
     const membership = await findMembership(ctx.db, adminId, communityId, memberId);
     if (!membership) throw missing('member');
     if (membership.status !== move.from) throw conflict('membership_moved', AS_IT_STANDS[membership.status]);
@@ -88,7 +94,7 @@ export function inviteByUsername(
   username: string,
 ): Promise<{ status: MembershipStatus }> {
   return transact(ctx, async (ctx) => {
-    await lockAsAdmin(ctx, adminId, communityId);
+    checkTakesMembers((await lockAsAdmin(ctx, adminId, communityId)).moderation);
     const memberId = await findIdByUsername(ctx.db, adminId, username);
     const unknown = 'Nobody has that username. Check its spelling.';
     if (!memberId) throw new Refusal(404, 'not_found', unknown, { username: unknown });

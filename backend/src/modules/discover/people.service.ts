@@ -41,7 +41,9 @@ export async function discoverPeople(ctx: Context, viewer: Viewer, query: People
   });
 
   const people = rows.map(({ birth_date, geohash5, trip_cell, ...person }) => {
-    const visiting = trip_cell !== null && kmBetween(centreOf(cell), centreOf(trip_cell)) <= km;
+    const kmTo = (other: string): number => kmBetween(centreOf(cell), centreOf(other));
+    // Someone whose home is the nearer of the two is a neighbour here, whatever their trip.
+    const visiting = trip_cell !== null && kmTo(trip_cell) <= Math.min(km, kmTo(geohash5));
     return {
       ...person,
       age: ageOn(birth_date, now),

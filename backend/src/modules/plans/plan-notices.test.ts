@@ -56,8 +56,8 @@ test('a new time or place reaches confirmed guests, and a cancellation those wai
 
   const cancelled = "Cancelled: “Picnic” won't go ahead.";
   expect((await texts(going)).slice(1)).toEqual([
-    'Ana changed the place of “Picnic”.',
-    'Ana changed the time and place of “Picnic”.',
+    'The host changed the place of “Picnic”.',
+    'The host changed the time and place of “Picnic”.',
     cancelled,
   ]);
   expect(await texts(waiting)).toEqual([cancelled]);

@@ -73,9 +73,11 @@ export async function applyRequestStatus(
   await setRequestStatus(ctx.db, request.id, status, ctx.now());
   const confirmed_count =
     plan.confirmed_count + Number(status === 'confirmed') - Number(request.status === 'confirmed');
+  // Nobody else could take the partner's place in a plan for two.
+  const isOff = plan.partner_id && request.status === 'confirmed';
   await changePlanRow(ctx.db, plan.id, {
     confirmed_count,
-    status: statusAfterChange({ ...plan, confirmed_count }, ctx.now()),
+    status: isOff ? 'cancelled' : statusAfterChange({ ...plan, confirmed_count }, ctx.now()),
   });
   await updatePlanChat(ctx, plan, request, status);
 }
@@ -98,6 +100,7 @@ export function moveRequest(ctx: Context, actorId: string, requestId: string, mo
     if (!move.from.includes(request.status)) throw conflict('request_moved', ALREADY[request.status]);
     checkNotOver(plan, ctx.now());
     if (move.to === 'confirmed') {
+      if (plan.moderation !== 'ok') throw conflict('under_review', "This plan is under review, so it can't take guests yet.");
       if (!request.guest_visible) throw conflict('guest_unavailable', 'This member is no longer available.');
       checkTakesGuests(plan, ctx.now());
     }

@@ -3,7 +3,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { PAGE_SIZE } from '../../../../contract/limits';
 import type { ReadingSummary } from '../../../../contract/readings';
 import type { Database } from '../../database/connection';
-import { isGoing, mayViewMember } from '../../database/visibility';
+import { isGoing, mayViewMember, mayViewPlan } from '../../database/visibility';
 import type { InstantAndId } from '../../shared/paging';
 import { memberCard } from '../profiles/member-card';
 import type { ReadingRow } from './writing.queries';
@@ -16,7 +16,8 @@ function selectReadings(viewerId: string, extra: RawBuilder<unknown>): RawBuilde
     readings.input -> case when profiles.user_id = user_a then 'a' else 'b' end -> 'signs' ->> 'sun', profiles.sun_sign) as sun_sign`;
   return sql`
     select readings.id, readings.plan_id, readings.status, headline, overall, ${extra},
-      json_build_object('id', plans.id, 'title', plans.title, 'category', plans.category,
+      json_build_object('id', plans.id, 'title', case when ${mayViewPlan(viewerId)} then plans.title else 'A plan' end,
+        'category', plans.category,
         'starts_at', plans.starts_at, 'timezone', plans.timezone) as plan,
       plans.status <> 'cancelled' and ${isGoing(sql`user_a`)} and ${isGoing(sql`user_b`)} as going_ahead,
       ${memberCard(viewerId, viewerId, sunSign)} as me, ${memberCard(viewerId, partner, sunSign)} as partner

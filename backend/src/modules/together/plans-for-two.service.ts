@@ -55,7 +55,7 @@ export async function answerProposal(
 
     if (accept) {
       const request = await insertRequest(ctx.db, planId, partnerId, null);
-      if (!request) throw conflict('already_left', 'You have left this plan. Propose a new one instead.');
+      if (!request) throw conflict('already_answered', 'You have already answered this plan.');
       await applyRequestStatus(ctx, plan, { ...request, plan_id: planId, user_id: partnerId }, 'confirmed');
       await queueReadingsFor(ctx, plan, partnerId);
     } else await changePlanRow(ctx.db, planId, { status: 'cancelled' });

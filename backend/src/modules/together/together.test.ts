@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { say, threadOf } from '../../testing/chats';
 import { dataOf } from '../../testing/client';
 import {
   confirmGuest,
@@ -12,6 +13,7 @@ import {
 } from '../../testing/scenes';
 import { serverForSuite } from '../../testing/suite';
 import { closePair, togetherPair } from '../../testing/together';
+import { purgeDeletedAccounts } from '../account/deletion.service';
 
 const server = serverForSuite();
 const ask = (member, other) => member.post('/together', { user_id: other.id });
@@ -104,4 +106,17 @@ test.each([
     null,
     'cancelled',
   ]);
+});
+
+test('a plan for two is off once the partner goes, and its chat outlives their account', async () => {
+  const { ana, bo, path } = await togetherPair(server);
+  const plan = await dataOf(ana.post(`${path}/plans`, planBody({ title: 'Just us' })));
+  await dataOf(bo.post(`/plans/${plan.id}/accept`));
+  await say(await bo.connect(), plan.conversation_id, 'See you there');
+  await dataOf(bo.post('/me/deletion'));
+  expect((await dataOf(ana.get(`/plans/${plan.id}`))).status).toBe('cancelled');
+
+  server.setClock(hoursAhead(15 * 24));
+  await purgeDeletedAccounts(server.ctx);
+  expect(await threadOf(ana, plan.conversation_id)).toEqual(['See you there']);
 });

@@ -104,3 +104,12 @@ test('a trip covers exactly its dates there, in any zones', () => {
   );
   fc.assert(property, { seed: 11, numRuns: 300 });
 });
+
+test('a neighbour who looks far enough to reach the trip sees no tag', async () => {
+  const [traveller, neighbour] = [await newMember(server), await newMember(server)];
+  const today = DateTime.now().setZone('Europe/Lisbon');
+  const [from, to] = [today, today.plus({ days: 2 })].map((day) => day.toISODate());
+  await dataOf(traveller.put('/me/travel', { city_id: server.ctx.places.search('Setúbal')[0].id, from, to }));
+  const people = await dataOf(neighbour.get('/discover/people?band=25'));
+  expect(people.find(({ id }) => id === traveller.id)).toMatchObject({ visiting: false });
+});
