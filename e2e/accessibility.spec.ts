@@ -7,7 +7,10 @@ import { livedInScene } from '../backend/src/testing/lived-in';
 import { expect, signUp, test } from './support';
 import { press } from './support/sign-up';
 
-test.use({ serverSettings: { SAMPLE_DATA: 'on', STAFF_EMAILS: 'ottoline@example.com' }, contextOptions: { reducedMotion: 'reduce' } });
+test.use({
+  serverSettings: { SAMPLE_DATA: 'on', STAFF_EMAILS: 'ottoline@example.com' },
+  contextOptions: { reducedMotion: 'reduce' },
+});
 
 const CHECKED_APART = ['/', '/create', '/welcome', '/sign-in', '/onboarding'];
 
@@ -23,7 +26,12 @@ async function check(page: Page, name: string) {
   const { violations } = await new AxeBuilder({ page }).analyze();
   await page.screenshot({ path: test.info().outputPath(`${name.replace(/\W+/g, '-')}.png`) });
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-  expect.soft(serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`)), name).toEqual([]);
+  expect
+    .soft(
+      serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`)),
+      name,
+    )
+    .toEqual([]);
 }
 
 test('axe finds nothing serious on any member’s screen', async ({ server, openAs }) => {

@@ -4,7 +4,8 @@ import type { Interest } from '../../../../contract/catalog';
 import type { Sky } from '../../../../contract/readings';
 import type { DaySky } from '../../astrology/forecast';
 import type { Chart } from '../../astrology/signs';
-import { runSql, type Database } from '../../database/connection';
+import { compiledOnce } from '../../database/compiled-once';
+import type { Database } from '../../database/connection';
 import { chartJson } from '../profiles/chart';
 import { openingFor, type Opening } from './openings.queries';
 
@@ -16,18 +17,16 @@ export interface TodayRow {
   opening: Opening | null;
 }
 
-const todayQuery = sql`
-  select ${chartJson} as chart, interests, ${openingFor(sql`$3::text`, sql`$4::timestamptz`)} as opening,
+const today = compiledOnce(
+  ({ id, date, cell, now }: { id: string; date: string; cell: string; now: Date }) => sql<TodayRow>`
+  select ${chartJson} as chart, interests, ${openingFor(sql`${cell}::text`, sql`${now}::timestamptz`)} as opening,
     (select json_build_object('forecast', forecast, 'sky', json_build_object('moon_sign', moon_sign, 'phase', phase))
-      from daily_casts where daily_casts.user_id = me.user_id and date = $2) as written
-  from profiles me where me.user_id = $1`;
-let todayText: string | undefined;
+      from daily_casts where daily_casts.user_id = me.user_id and date = ${date}) as written
+  from profiles me where me.user_id = ${id}`,
+);
 
-/** The statement is long and never varies, so its text is put together only once. */
 export async function findToday(db: Database, id: string, date: string, cell: string, now: Date): Promise<TodayRow> {
-  todayText ??= todayQuery.compile(db).sql;
-  const { rows } = await runSql(db, todayText, [id, date, cell, now]);
-  return rows[0] as TodayRow;
+  return (await today(db, { id, date, cell, now }))[0];
 }
 
 /** The first forecast for a member and date stands. Gives those who had none. */

@@ -2,9 +2,10 @@ import { sql, type RawBuilder } from 'kysely';
 
 import type { ChatDetail, ChatSummary, UnreadTotal } from '../../../../contract/chat';
 import { CHAT_LIMITS } from '../../../../contract/chat-limits';
+import { compiledOnce } from '../../database/compiled-once';
 import type { Database } from '../../database/connection';
 import { mayViewMember, mayViewPlan, photoPassed } from '../../database/visibility';
-import type { InstantAndId } from '../../shared/paging';
+import { LAST_ID, type InstantAndId } from '../../shared/paging';
 import { planSummaryColumns } from '../plans/plan-summary';
 import { chatMemberCard, chatsOf, mayReadMessage, otherMemberId, takesMessages } from './chat-visibility';
 import { instantText } from './history.queries';
@@ -57,14 +58,21 @@ function summaryColumns(viewerId: string): RawBuilder<unknown> {
     (select count(*) from ${unreadMessages(viewerId)} unread) as unread_count`;
 }
 
-export async function findChats(db: Database, viewerId: string, before?: InstantAndId): Promise<ChatRow[]> {
-  const { rows } = await sql<ChatRow>`
+const chatsBefore = compiledOnce(
+  ({ viewerId, instant, id }: Record<'viewerId' | 'instant' | 'id', string>) => sql<ChatRow>`
     select ${summaryColumns(viewerId)} from (
       select * from (${chatsWithLastMessage(viewerId)}) chats
-      ${before ? sql`where (updated_at, id) < (${before[0]}, ${before[1]})` : sql``}
+      where (updated_at, id) < (${instant}::text::timestamptz, ${id})
       order by updated_at desc, id desc limit ${sql.lit(CHAT_LIMITS.page + 1)}
-    ) own order by own.updated_at desc, own.id desc`.execute(db);
-  return rows;
+    ) own order by own.updated_at desc, own.id desc`,
+);
+
+export function findChats(
+  db: Database,
+  viewerId: string,
+  [instant, id]: InstantAndId = ['infinity', LAST_ID],
+): Promise<ChatRow[]> {
+  return chatsBefore(db, { viewerId, instant, id });
 }
 
 export async function findChat(

@@ -1,6 +1,7 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 
 import type { ChatMember, MessageAck, OutgoingMessage } from '../../../../contract/chat';
+import { compiledOnce } from '../../database/compiled-once';
 import type { Database } from '../../database/connection';
 import { notBlocked } from '../../database/visibility';
 import type { TextFindings } from '../screening/rules/score';
@@ -28,7 +29,7 @@ export interface SendOutcome extends Omit<MessageAck, 'id' | 'client_id'> {
  * Checks, numbers and stores a message and finds its recipients, in one statement. The update's lock on the chat
  * makes numbers commit in order, and a failed insert takes its number back, so there are no gaps.
  */
-export async function insertMessage(db: Database, message: NewMessage): Promise<SendOutcome> {
+function sendStatement(message: NewMessage): RawBuilder<SendOutcome> {
   const { conversation_id, sender_id, client_id, body, findings, created_at } = message;
   const moderation = findings ? 'flagged' : 'ok';
   const hold = findings
@@ -39,7 +40,7 @@ export async function insertMessage(db: Database, message: NewMessage): Promise<
   const ackColumns = sql`id, conversation_id, seq, moderation, created_at`;
   // Someone in a block with a plan's host has lost its chat, whoever is writing.
   const host = sql`(select host_id from plans join numbered on numbered.plan_id = plans.id)`;
-  const { rows } = await sql<SendOutcome>`
+  return sql<SendOutcome>`
     with earlier as (
       select ${ackColumns} from messages where sender_id = ${sender_id} and client_id = ${client_id}
     ), checks as materialized (
@@ -59,6 +60,12 @@ export async function insertMessage(db: Database, message: NewMessage): Promise<
       to_json(array(select user_id from conversation_members
         where conversation_id = ${conversation_id} and left_seq is null
           and ${notBlocked(sender_id, sql`user_id`)} and ${notBlocked(host, sql`user_id`)})) as recipients
-    from checks left join (table stored union all table earlier) message on true`.execute(db);
+    from checks left join (table stored union all table earlier) message on true`;
+}
+
+const sendUnheld = compiledOnce((message: NewMessage) => sendStatement({ ...message, findings: null }));
+
+export async function insertMessage(db: Database, message: NewMessage): Promise<SendOutcome> {
+  const rows = message.findings ? (await sendStatement(message).execute(db)).rows : await sendUnheld(db, message);
   return rows[0];
 }

@@ -62,7 +62,8 @@ const AS_IT_STANDS: Record<MembershipStatus, string> = {
 };
 
 function checkTakesMembers(moderation: Moderation): void {
-  if (moderation !== 'ok') throw conflict('under_review', "This community is under review, so it can't take members yet.");
+  if (moderation !== 'ok')
+    throw conflict('under_review', "This community is under review, so it can't take members yet.");
 }
 
 export function moveMembership(

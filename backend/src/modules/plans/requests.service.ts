@@ -100,7 +100,8 @@ export function moveRequest(ctx: Context, actorId: string, requestId: string, mo
     if (!move.from.includes(request.status)) throw conflict('request_moved', ALREADY[request.status]);
     checkNotOver(plan, ctx.now());
     if (move.to === 'confirmed') {
-      if (plan.moderation !== 'ok') throw conflict('under_review', "This plan is under review, so it can't take guests yet.");
+      if (plan.moderation !== 'ok')
+        throw conflict('under_review', "This plan is under review, so it can't take guests yet.");
       if (!request.guest_visible) throw conflict('guest_unavailable', 'This member is no longer available.');
       checkTakesGuests(plan, ctx.now());
     }

@@ -37,5 +37,8 @@ test("a reading doesn't give away the title of a plan that its reader can no lon
     await dataOf(guest.put(`/plans/${plan.id}/reading-opt-in`, { opt_in: true }));
   }
   await dataOf(host.post('/blocks', { user_id: ana.id }));
-  expect([(await readingOf(ana, plan.id)).plan.title, (await readingOf(bo, plan.id)).plan.title]).toEqual(['A plan', plan.title]);
+  expect([(await readingOf(ana, plan.id)).plan.title, (await readingOf(bo, plan.id)).plan.title]).toEqual([
+    'A plan',
+    plan.title,
+  ]);
 });
