@@ -23,6 +23,8 @@ import { joinOtherNodes } from './socket/other-nodes';
 
 const SOCKET_MESSAGE_BYTES = 64 * 1024;
 const DRAIN_MS = 5000;
+// Longer than a proxy's or client's own, so that we never close a connection just as it is being reused.
+const KEEP_ALIVE_MS = 65_000;
 
 export interface RunningServer {
   url: string;
@@ -62,7 +64,7 @@ export async function startServer(settings: Settings, now = (): Date => new Date
     io: new Server({ serveClient: false, maxHttpBufferSize: SOCKET_MESSAGE_BYTES }),
     afterCommit: (effect) => effect(),
   };
-  const http = createServer(buildHttpApp(ctx));
+  const http = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, buildHttpApp(ctx));
   const leaveOtherNodes = joinOtherNodes(ctx);
   ctx.io.attach(http);
   acceptSockets(ctx);
