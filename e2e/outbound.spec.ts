@@ -9,7 +9,7 @@ import { openMailbox } from '../backend/src/testing/mailbox';
 import { confirmGuest, dataOf, eventually, expect, newMember, newPlan, readingOf } from './support';
 import { test } from '@playwright/test';
 
-test('the server and its worker threads connect to nothing but the configured mail server', async () => {
+test('the server and its image process connect to nothing but the configured mail server', async () => {
   test.slow();
   const [folder, mailbox] = [await mkdtemp(join(tmpdir(), 'local-plans-outbound-')), await openMailbox()];
   const [log, mailAddress] = [join(folder, 'connections.log'), new URL(mailbox.url).host];
@@ -35,7 +35,7 @@ test('the server and its worker threads connect to nothing but the configured ma
     await eventually(async () => mailbox.letters.length);
 
     const recorded = new Set((await readFile(log, 'utf8')).trim().split('\n'));
-    expect(recorded).toEqual(new Set(['watching the server', 'watching a worker', `connect ${mailAddress}`]));
+    expect(recorded).toEqual(new Set(['watching the server', 'watching the image process', `connect ${mailAddress}`]));
   } finally {
     await server.stop();
     await mailbox.close();

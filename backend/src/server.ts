@@ -9,10 +9,12 @@ import { buildHttpApp } from './app';
 import { StartupError, type Settings } from './config/settings';
 import { openDatabase } from './database/connection';
 import { JOBS } from './jobs';
+import { openImageProcess } from './modules/photos/image-process';
 import { loadGazetteer } from './modules/places/gazetteer';
 import { prepareSampleCity } from './modules/samples/samples.service';
 import type { Context } from './shared/context';
 import { diskFileStore } from './shared/files';
+import { openUploads } from './shared/http/uploads';
 import { openJobQueue } from './shared/jobs/queue';
 import { openLog } from './shared/log';
 import { openMailer } from './shared/mail';
@@ -59,6 +61,8 @@ export async function startServer(settings: Settings, now = (): Date => new Date
     jobs: openJobQueue(db, log),
     mail: openMailer(settings),
     files,
+    uploads: await openUploads(settings.dataDir, log),
+    images: openImageProcess(),
     limiter: openRateLimiter(db, settings.rateLimits),
     places: loadGazetteer(),
     io: new Server({ serveClient: false, maxHttpBufferSize: SOCKET_MESSAGE_BYTES }),
@@ -74,6 +78,8 @@ export async function startServer(settings: Settings, now = (): Date => new Date
     await ctx.io.close();
     clearTimeout(cutOff);
     await ctx.jobs.stop();
+    await ctx.images.stop();
+    ctx.uploads.stop();
     await leaveOtherNodes();
     await close();
   }

@@ -1,9 +1,8 @@
-// Preloaded into a server and each of its threads. It logs every way out, and lets only ALLOWED_ADDRESS through.
+// Preloaded into a server and its image process. It logs every way out, and lets only ALLOWED_ADDRESS through.
 const dgram = require('node:dgram');
 const dns = require('node:dns');
 const { appendFileSync } = require('node:fs');
 const net = require('node:net');
-const { isMainThread } = require('node:worker_threads');
 
 const { CONNECTION_LOG, ALLOWED_ADDRESS } = process.env;
 const record = (line) => appendFileSync(CONNECTION_LOG, `${line}\n`);
@@ -28,4 +27,4 @@ for (const resolver of [dns, dns.promises, dns.Resolver.prototype, dns.promises.
     watch(resolver, method, (host) => !net.isIP(host) && `look up ${host}`);
   }
 }
-record(isMainThread ? 'watching the server' : 'watching a worker');
+record(process.send ? 'watching the image process' : 'watching the server');

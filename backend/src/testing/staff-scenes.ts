@@ -1,5 +1,5 @@
 import { storePhoto } from '../modules/photos/photos.service';
-import { reEncode } from '../modules/photos/re-encode';
+import { renditionsOf } from '../modules/photos/worker/re-encode';
 import { plainPhoto } from './scenes';
 import type { TestServer } from './server';
 
@@ -65,7 +65,7 @@ export async function seedHeldAnswer({ ctx }: TestServer, author: Someone, text:
 }
 
 export async function seedHeldPhoto({ ctx }: TestServer, owner: Someone, kind: 'profile' | 'selfie', bytes?: Buffer) {
-  const { id } = await storePhoto(ctx, await reEncode(bytes ?? (await plainPhoto())), async () => ({
+  const { id } = await storePhoto(ctx, await renditionsOf(bytes ?? (await plainPhoto())), async () => ({
     user_id: owner.id,
     purpose: kind,
     position: 2,

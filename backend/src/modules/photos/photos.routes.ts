@@ -14,7 +14,7 @@ export const photoRoutes: Route[] = [
   route(
     'POST /photos',
     { access: 'active', upload: true, body: photoUploadFields, rate: UPLOADS },
-    ({ ctx, viewer, file, body }) => addPhoto(ctx, viewer.id, file, body.purpose),
+    async ({ ctx, viewer, file, body }) => addPhoto(ctx, viewer.id, await ctx.images.readPhoto(file), body.purpose),
   ),
 
   route(

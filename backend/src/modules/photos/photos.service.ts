@@ -19,7 +19,7 @@ import {
   ownsPhoto,
   placePhotos,
 } from './photos.queries';
-import { reEncode, type Renditions } from './re-encode';
+import type { Renditions } from './worker/re-encode';
 
 type Size = keyof Renditions;
 const SIZES: Size[] = ['full', 'thumb'];
@@ -73,8 +73,8 @@ export async function storePhoto(
   }
 }
 
-export async function addPhoto(ctx: Context, user_id: string, upload: Buffer, purpose: PhotoPurpose): Promise<Photo> {
-  return storePhoto(ctx, await reEncode(upload), async (ctx) => {
+export function addPhoto(ctx: Context, user_id: string, renditions: Renditions, purpose: PhotoPurpose): Promise<Photo> {
+  return storePhoto(ctx, renditions, async (ctx) => {
     return { user_id, purpose, position: purpose === 'profile' ? await nextProfilePosition(ctx, user_id) : 0 };
   });
 }

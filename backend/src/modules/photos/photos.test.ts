@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
@@ -63,6 +64,17 @@ test.each([
     format: 'jpeg',
     channels: 3,
   });
+});
+
+test("an iPhone's HEIC is served as a JPEG of the same colour", async () => {
+  const member = await signUp(server);
+  const { url } = await dataOf(
+    member.upload('/photos', await readFile(new URL('../../testing/teal.heic', import.meta.url))),
+  );
+  const served = sharp(await (await member.fetch(url)).arrayBuffer());
+  expect(await served.metadata()).toMatchObject({ format: 'jpeg', width: 128, height: 96 });
+  const { channels } = await served.stats();
+  expect(channels.map(({ mean }) => mean)).toEqual([0x17, 0x72, 0x8c].map((level) => expect.closeTo(level, -1)));
 });
 
 test.each([

@@ -5,7 +5,6 @@ import { recheckCompleteness } from '../profiles/profiles.queries';
 import { dropUnbackedBadge } from '../verification/verification.queries';
 import { photoBytes } from './photos.service';
 import { awaitsScreening, holdPhoto, setPhotoModeration } from './review.queries';
-import { explicitnessOf } from './vision';
 
 const DOUBTFUL_FROM = 0.7;
 
@@ -29,7 +28,7 @@ export function decidePhoto(ctx: Context, photoId: string, approve: boolean): Pr
 
 export async function screenPhoto(ctx: Context, photoId: string): Promise<void> {
   if (!(await awaitsScreening(ctx.db, photoId))) return;
-  const score = await explicitnessOf(await photoBytes(ctx, photoId, 'full'));
+  const score = await ctx.images.explicitnessOf(await photoBytes(ctx, photoId, 'full'));
   if (score >= DOUBTFUL_FROM) await holdPhoto(ctx.db, photoId, 'doubtful');
   // Staff may have got there first.
   else if (await awaitsScreening(ctx.db, photoId)) await decidePhoto(ctx, photoId, true);

@@ -1,4 +1,4 @@
-import sharp from 'sharp';
+import type { Renditions } from '../photos/worker/re-encode';
 
 const SIDE = 480;
 
@@ -10,8 +10,8 @@ function disc(x: number, y: number, radius: number): (column: number, row: numbe
   return (column, row) => Math.min(1, Math.max(0, radius * SIDE - Math.hypot(column - x * SIDE, row - y * SIDE)));
 }
 
-/** A head and shoulders in two colours. Drawn by the pixel, because the SVG loader is turned off for uploads. */
-export function drawAvatar(index: number): Promise<Buffer> {
+/** A head and shoulders in two colours. */
+export async function drawAvatar(index: number): Promise<Renditions> {
   const [head, shoulders] = [disc(0.5, 0.4, 0.18), disc(0.5, 1, 0.37)];
   const figure = Buffer.from(FIGURES[index % FIGURES.length].slice(1), 'hex');
   const pixels = Buffer.alloc(SIDE * SIDE * 4).fill(Buffer.concat([figure, Buffer.alloc(1)]));
@@ -19,8 +19,10 @@ export function drawAvatar(index: number): Promise<Buffer> {
     const [column, row] = [pixel % SIDE, Math.floor(pixel / SIDE)];
     pixels[pixel * 4 + 3] = 255 * Math.max(head(column, row), shoulders(column, row));
   }
-  return sharp(pixels, { raw: { width: SIDE, height: SIDE, channels: 4 } })
+  const { default: sharp } = await import('sharp');
+  const jpeg = await sharp(pixels, { raw: { width: SIDE, height: SIDE, channels: 4 } })
     .flatten({ background: GROUNDS[index % GROUNDS.length] })
-    .png()
+    .jpeg({ quality: 90 })
     .toBuffer();
+  return { full: jpeg, thumb: jpeg };
 }

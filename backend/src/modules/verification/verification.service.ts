@@ -3,21 +3,18 @@ import { transact, type Context } from '../../shared/context';
 import { conflict, invalid } from '../../shared/refusal';
 import { notify, type NoticeKind } from '../notices/notify';
 import { discardPhotos, storePhoto } from '../photos/photos.service';
-import { reEncode } from '../photos/re-encode';
-import { facesIn } from '../photos/vision';
 import { changeProfileRow, lockProfile } from '../profiles/profiles.queries';
 import { findSelfieIds, findSelfieOwner } from './verification.queries';
 
 const DECIDED: NoticeKind = { name: 'verification_decided', topic: 'account' };
 
-/** A refused image is never written anywhere. A new selfie replaces one that is still waiting. */
+/** A refused image is not kept. A new selfie replaces one that is still waiting. */
 export async function submitSelfie(
   ctx: Context,
   userId: string,
-  upload: Buffer,
+  path: string,
 ): Promise<{ status: VerificationStatus }> {
-  const renditions = await reEncode(upload, { urgent: true });
-  const faces = await facesIn(renditions.full);
+  const { renditions, faces } = await ctx.images.readSelfie(path);
   if (faces === 0) throw invalid('file', 'No face detected', 'no_face');
   if (faces > 1) throw invalid('file', 'Only one face, please', 'several_faces');
 

@@ -41,7 +41,8 @@ interface Call<Line extends Signature, Given extends Rules> {
   params: Record<ParamNames<Line>, string>;
   body: z.output<Given['body']>;
   query: z.output<Given['query']>;
-  file: Given['upload'] extends true ? Buffer : undefined;
+  /** The path of the upload, which is deleted when the handler ends. */
+  file: Given['upload'] extends true ? string : undefined;
   req: Request;
   res: Response;
 }

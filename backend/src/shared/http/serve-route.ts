@@ -7,7 +7,7 @@ import { Listing } from '../paging';
 import { parseInput } from '../parse-input';
 import { MINUTE_SECONDS, type RateRule } from '../rate-limits';
 import { missing } from '../refusal';
-import { readJson, readUpload } from './read-body';
+import { readJson } from './read-json';
 import type { Route } from './route';
 
 const ALL_CALLS: RateRule = {
@@ -27,7 +27,7 @@ function idsIn(req: Request): Record<string, string> {
   return ids;
 }
 
-/** Checks who is calling before it reads a body, so a stranger can't make the server buffer an upload. */
+/** Checks who is calling before it reads a body, so a stranger can't make the server store an upload. */
 export function serveRoute(ctx: Context, route: Route): RequestHandler {
   return async (req, res) => {
     const token = /^bearer +(\S+)$/i.exec(req.headers.authorization ?? '')?.[1];
@@ -37,13 +37,15 @@ export function serveRoute(ctx: Context, route: Route): RequestHandler {
 
     const params = idsIn(req);
     const query = route.query && parseInput(route.query, req.query);
-    const file = route.upload && (await readUpload(req, res));
-    if (route.body && !route.upload) await readJson(req, res);
-    const body = route.body && parseInput(route.body, req.body ?? {});
-    if (route.rate && viewer) await ctx.limiter.spend(route.rate, viewer.id);
+    async function handle(file?: string): Promise<unknown> {
+      const body = route.body && parseInput(route.body, req.body ?? {});
+      if (route.rate && viewer) await ctx.limiter.spend(route.rate, viewer.id);
+      res.setHeader('Cache-Control', 'no-store');
+      return route.handle({ ctx, viewer, params, query, body, file, req, res });
+    }
 
-    res.setHeader('Cache-Control', 'no-store');
-    const result = await route.handle({ ctx, viewer, params, query, body, file, req, res });
+    if (route.body && !route.upload) await readJson(req, res);
+    const result = await (route.upload ? ctx.uploads.withFile(req, res, handle) : handle());
     if (!res.headersSent) res.json(result instanceof Listing ? result : { data: result === undefined ? {} : result });
   };
 }

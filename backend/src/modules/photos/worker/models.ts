@@ -1,4 +1,3 @@
-// Image work that computes for too long to share a thread with chat. The build bundles it as a file of its own.
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { dirname, join, sep } from 'node:path';
@@ -7,23 +6,11 @@ import { fileURLToPath, pathToFileURL } from 'node:url';
 import type * as Tensorflow from '@tensorflow/tfjs';
 import type { Human } from '@vladmandic/human';
 import type { NSFWJS } from 'nsfwjs';
-import { move, transferableSymbol, valueSymbol } from 'piscina';
+import sharp, { type Sharp } from 'sharp';
 
-import { UPLOAD_LIMITS } from '../../../../../contract/limits';
-
-/** A square of RGB bytes. */
-export interface Square {
-  pixels: Uint8Array;
-  side: number;
-}
-
-export interface DecodedHeic {
-  width: number;
-  height: number;
-  /** RGBA. Absent when the picture is over the limit. */
-  pixels?: Uint8Array;
-}
-
+const FACE_SIDE = 512;
+const CLOSE_UP_BORDER = 96;
+const CLASSIFIER_SIDE = 224;
 const SURE_OF_FACE = 0.7;
 
 // These libraries must share one TensorFlow, and only their CommonJS builds do.
@@ -94,44 +81,42 @@ const classifier = once(async (): Promise<NSFWJS> => {
   const folder = join(dirname(load.resolve('nsfwjs/core')), '..', 'models', 'mobilenet_v2');
   const weights = Buffer.from(load(join(folder, 'group1-shard1of1.min.js')), 'base64');
   const handler = { load: () => modelFrom(tf, load(join(folder, 'model.min.js')), weights) };
-  const model: NSFWJS = new (load('nsfwjs/core').NSFWJS)(handler, { size: 224 });
+  const model: NSFWJS = new (load('nsfwjs/core').NSFWJS)(handler, { size: CLASSIFIER_SIDE });
   await model.load();
   return model;
 });
 
 async function withTensor<Result>(
-  { pixels, side }: Square,
+  picture: Sharp,
   work: (image: Tensorflow.Tensor3D) => Promise<Result>,
 ): Promise<Result> {
-  const image = (await tensorflow()).tensor3d(pixels, [side, side, 3], 'float32');
+  const { data, info } = await picture.toColourspace('srgb').raw().toBuffer({ resolveWithObject: true });
+  const image = (await tensorflow()).tensor3d(data, [info.height, info.width, 3], 'float32');
   return work(image).finally(() => image.dispose());
 }
 
-export async function countFaces(square: Square): Promise<number> {
-  const human = await faceFinder();
-  const { face, error } = await withTensor(square, (image) => human.detect(image as never));
+async function facesWithin(jpeg: Buffer, border: number): Promise<number> {
+  const [human, inner] = [await faceFinder(), FACE_SIDE - 2 * border];
+  const framed = sharp(jpeg)
+    .resize(inner, inner, { fit: 'contain' })
+    .extend({ top: border, bottom: border, left: border, right: border });
+  const { face, error } = await withTensor(framed, (image) => human.detect(image as never));
   if (error) throw new Error(error);
   return face.filter(({ faceScore }) => faceScore >= SURE_OF_FACE).length;
 }
 
+export async function facesIn(jpeg: Buffer): Promise<number> {
+  // The detector misses faces that fill the frame, darker-skinned ones most of all. A border finds them.
+  return (await facesWithin(jpeg, 0)) || facesWithin(jpeg, CLOSE_UP_BORDER);
+}
+
 /** From 0 to 1. The model's "Sexy" class is left out: it fires on swimwear and gym clothes. */
-export async function explicitness(square: Square): Promise<number> {
+export async function explicitnessOf(jpeg: Buffer): Promise<number> {
+  const square = sharp(jpeg).resize(CLASSIFIER_SIDE, CLASSIFIER_SIDE, { fit: 'fill' });
   const model = await classifier();
   const classes = await withTensor(square, (image) => model.classify(image));
   return classes.reduce(
     (sum, { className, probability }) => sum + (['Porn', 'Hentai'].includes(className) ? probability : 0),
     0,
   );
-}
-
-export async function decodeHeic(file: Uint8Array): Promise<unknown> {
-  const images = await load('heic-decode').all({ buffer: file });
-  try {
-    const { width, height, decode } = images[0];
-    if (width * height > UPLOAD_LIMITS.megapixels * 1e6) return { width, height } satisfies DecodedHeic;
-    const decoded: DecodedHeic = { width, height, pixels: new Uint8Array((await decode()).data.buffer) };
-    return move({ [transferableSymbol]: [decoded.pixels!.buffer], [valueSymbol]: decoded } as never);
-  } finally {
-    images.dispose();
-  }
 }

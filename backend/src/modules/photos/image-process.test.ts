@@ -1,0 +1,60 @@
+import { execFileSync } from 'node:child_process';
+import { mkdir, mkdtemp, readdir, rm, utimes, writeFile } from 'node:fs/promises';
+import { request } from 'node:http';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { expect, test } from 'vitest';
+
+import { openUploads } from '../../shared/http/uploads';
+import { dataOf } from '../../testing/client';
+import { eventually, plainPhoto, signUp } from '../../testing/scenes';
+import { serverForSuite } from '../../testing/suite';
+
+const server = serverForSuite();
+const incoming = () => readdir(join(server.ctx.settings.dataDir, 'incoming'));
+
+function imageProcesses() {
+  const rows = execFileSync('ps', ['-Ao', 'pid=,ppid=,nice=,args='], { encoding: 'utf8' }).split('\n');
+  return rows
+    .filter((row) => row.includes('images.worker'))
+    .map((row) => row.trim().split(/\s+/).map(Number))
+    .filter(([, parent]) => parent === process.pid)
+    .map(([pid, , nice]) => ({ pid, nice }));
+}
+
+test('photos are read at low priority, and again after that process dies', async () => {
+  const member = await signUp(server);
+  await dataOf(member.upload('/photos', await plainPhoto()));
+  const [{ pid, nice }] = imageProcesses();
+  expect(nice).toBeGreaterThanOrEqual(10);
+
+  process.kill(pid, 'SIGKILL');
+  await eventually(async () => imageProcesses().every((child) => child.pid !== pid));
+  expect((await member.upload('/photos', await plainPhoto())).status).toBe(200);
+});
+
+test('no original stays on disk, whether it is accepted, refused or broken off', async () => {
+  const member = await signUp(server);
+  for (const bytes of [await plainPhoto(), Buffer.from('hello'), Buffer.alloc(26 * 1024 * 1024)]) {
+    await member.upload('/photos', bytes);
+    expect(await incoming()).toEqual([]);
+  }
+
+  const headers = { authorization: `Bearer ${member.token}`, 'content-type': 'multipart/form-data; boundary=x' };
+  const halfSent = request(`${server.url}/photos`, { method: 'POST', headers }).on('error', () => {});
+  halfSent.write(`--x\r\ncontent-disposition: form-data; name="file"; filename="a.jpg"\r\n\r\n${'a'.repeat(9999)}`);
+  await eventually(async () => (await incoming()).length === 1);
+  halfSent.destroy();
+  await eventually(async () => (await incoming()).length === 0);
+});
+
+test('a start removes the uploads that a crash left, and not those of another node', async () => {
+  const folder = join(await mkdtemp(join(tmpdir(), 'local-plans-uploads-')), 'incoming');
+  await mkdir(folder);
+  for (const name of ['old', 'arriving']) await writeFile(join(folder, name), '');
+  await utimes(join(folder, 'old'), 0, 0);
+  (await openUploads(join(folder, '..'), server.ctx.log)).stop();
+  expect(await readdir(folder)).toEqual(['arriving']);
+  await rm(join(folder, '..'), { recursive: true });
+});
