@@ -2,7 +2,13 @@ import { z } from 'zod';
 
 import { idField } from './fields';
 
-export const newBlockBody = z.object({ user_id: idField('The member') });
+/** Outsiders aren't shown who owns a community, so they name the community. */
+export const newBlockBody = z
+  .object({ user_id: idField('The member').optional(), community_id: idField('The community').optional() })
+  .refine((body) => !body.user_id !== !body.community_id, {
+    path: ['user_id'],
+    message: 'Name one member or one community.',
+  });
 
 export interface BlockedMember {
   id: string;

@@ -27,7 +27,7 @@ export const markReadBody = z.object({ seq: seqField.optional() });
 
 export type ChatType = 'plan' | 'community' | 'direct';
 
-/** `id` is null for "Deleted user", and for a member whose profile can't be shown now. */
+/** `id` is null for "Deleted user". An "Unavailable member" keeps theirs, so that they can be blocked. */
 export interface ChatMember extends Omit<MemberCard, 'id'> {
   id: string | null;
 }

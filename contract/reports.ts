@@ -50,6 +50,6 @@ export interface MetMember {
   id: string;
   display_name: string;
   /** How the two last met. */
-  via: 'plan' | 'connection';
+  via: 'plan' | 'connection' | 'community';
   met_at: string;
 }

@@ -91,6 +91,8 @@ export interface ReportedItem extends WaitingItem {
   target_type: ReportTarget['type'];
   hidden: boolean;
   report_count: number;
+  /** The same with repeats, which may have brought new evidence. */
+  filings: number;
   reports: FiledReport[];
 }
 

@@ -1,5 +1,6 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
+import { CHAT_LIMITS } from '../../contract/chat-limits';
 import { readSettings } from './config/settings';
 import { startServer } from './server';
 import { startBucket } from './testing/bucket';
@@ -61,6 +62,15 @@ describe.runIf(process.env.TEST_DATABASE_URL && process.env.TEST_WEED_PATH)(
         statuses.push((await caller.put('/me/profile', { city_id })).status);
       }
       expect(statuses.indexOf(429)).toBe(30);
+    });
+
+    test('so does the limit on messages, which each node counts in batches', async () => {
+      const { host, chatId } = await planChat(one, 0);
+      const sockets = [await host.connect(), await onTwo(host).connect()];
+      let sent = 0;
+      while (sent < 600 && (await say(sockets[sent % 2], chatId, 'Hello')).id) sent++;
+      expect(sent).toBeGreaterThanOrEqual(CHAT_LIMITS.messagesPerMinute);
+      expect(sent).toBeLessThanOrEqual(CHAT_LIMITS.messagesPerMinute + 40);
     });
 
     test('signing out on one closes the socket on the other', async () => {

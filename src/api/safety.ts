@@ -16,7 +16,9 @@ export function useViewStamp(): UseQueryResult<ViewStamp> {
 export const refreshViewStamp = (): Promise<void> => queryClient.invalidateQueries({ queryKey: viewStampKey });
 
 export const sendReport = (report: NewReportBody): Promise<ReportReceipt> => api.post('/reports', report);
-export const sendBlock = (user_id: string): Promise<void> => api.post('/blocks', { user_id }).then(refreshViewStamp);
+export type BlockTarget = { user_id: string } | { community_id: string };
+
+export const sendBlock = (target: BlockTarget): Promise<void> => api.post('/blocks', target).then(refreshViewStamp);
 export const sendUnblock = (id: string): Promise<void> => api.delete(`/blocks/${id}`).then(refreshViewStamp);
 
 export function useBlockedMembers(): PagesQuery<BlockedMember> {

@@ -8,6 +8,8 @@ import { sql, type RawBuilder } from 'kysely';
 /** An id, or a column that holds one. */
 export type Who = string | RawBuilder<unknown>;
 
+const RECENT_MESSAGES = sql.lit(2000);
+
 /** A query for everyone whom the viewer has blocked or been blocked by. */
 export function blockedWith(viewer: Who): RawBuilder<string> {
   return sql`select blocked_id from blocks where blocker_id = ${viewer}
@@ -22,6 +24,11 @@ export function mayViewMember(viewer: Who, other: Who): RawBuilder<boolean> {
   // A scalar subquery, because the planner may answer EXISTS by hashing every member.
   return sql`(${other} = ${viewer}::uuid or (
     (select seen.listed from users seen where seen.id = ${other}) and ${notBlocked(viewer, other)}))`;
+}
+
+/** A host or an admin keeps sight of a member who is under review, or couldn't remove them. */
+export function mayManageMember(viewer: Who, other: Who): RawBuilder<boolean> {
+  return sql`((select seen.status = 'active' from users seen where seen.id = ${other}) and ${notBlocked(viewer, other)})`;
 }
 
 /** For the table `plans`, under that name. A plan for two is for the partner, and a community's for its members unless anyone may join. */
@@ -54,13 +61,16 @@ export function belongsTo(member: Who, community: Who): RawBuilder<boolean> {
     select joined.community_id from memberships joined where joined.user_id = ${member} and joined.status = 'active'))`;
 }
 
-/** For the table `communities`, under that name. Its members keep one that is under review. */
+/** For the table `communities`, under that name. Its members keep one that is under review, or whose owner they blocked. */
 export function mayViewCommunity(viewer: Who): RawBuilder<boolean> {
-  return sql`(communities.moderation = 'ok' or ${belongsTo(viewer, sql`communities.id`)})`;
+  return sql`((communities.moderation = 'ok'
+    and communities.owner_id not in (select blocked_id from blocks where blocker_id = ${viewer}))
+    or ${belongsTo(viewer, sql`communities.id`)})`;
 }
 
 /**
- * A query for each time (`id, via, met_at`) that the viewer came across someone through a plan or a connection.
+ * A query for each time (`id, via, met_at`) that the viewer came across someone through a plan, a connection or
+ * a community's chat.
  * It reads only what outlasts a block, and the guests of a one-to-one plan never learn of each other.
  */
 export function meetingsOf(viewer: Who): RawBuilder<unknown> {
@@ -73,7 +83,16 @@ export function meetingsOf(viewer: Who): RawBuilder<unknown> {
     union all select theirs.user_id, 'plan', greatest(mine.joined_at, theirs.joined_at)
       from conversation_members mine join conversation_members theirs using (conversation_id)
       join conversations chat on chat.id = conversation_id join plans on plans.id = chat.plan_id
-      where mine.user_id = ${viewer} and theirs.user_id <> ${viewer} and plans.kind <> 'one_to_one'`;
+      where mine.user_id = ${viewer} and theirs.user_id <> ${viewer} and plans.kind <> 'one_to_one'
+    union all select said.sender_id, 'community', max(said.created_at)
+      from conversation_members mine join conversations chat on chat.id = mine.conversation_id and chat.type = 'community',
+      lateral (
+        select sender_id, created_at, moderation from messages
+        where conversation_id = chat.id and seq > mine.joined_seq and seq <= coalesce(mine.left_seq, chat.last_seq)
+        order by seq desc limit ${RECENT_MESSAGES}) said
+      where mine.user_id = ${viewer} and said.sender_id <> ${viewer} and said.moderation <> 'flagged' and not exists (
+        select from blocks where blocker_id = said.sender_id and blocked_id = ${viewer} and blocks.created_at < said.created_at)
+      group by said.sender_id`;
 }
 
 /** The three below decide what may be reported or blocked: what the viewer can or once could see, blocks aside. */
@@ -92,7 +111,7 @@ export function couldViewPlan(viewer: Who): RawBuilder<boolean> {
 
 /** For the table `communities`, under that name. */
 export function couldViewCommunity(viewer: Who): RawBuilder<boolean> {
-  return sql`(${mayViewCommunity(viewer)} or exists (
+  return sql`(communities.moderation = 'ok' or exists (
     select from conversations chat join conversation_members seat on seat.conversation_id = chat.id
     where chat.community_id = communities.id and seat.user_id = ${viewer}))`;
 }

@@ -13,8 +13,8 @@ export interface RateRule {
   most: number;
   seconds: number;
   message: string;
-  /** Counted in this process only, for calls too frequent to spend a query on. */
-  inMemory?: boolean;
+  /** For calls too frequent to spend a query on: a node counts them itself, and tells the others once in so many. */
+  batch?: number;
 }
 
 export interface RateLimiter {
@@ -22,35 +22,46 @@ export interface RateLimiter {
   spend(rule: RateRule, key: string): Promise<void>;
 }
 
-export function openRateLimiter(db: Database, enabled: boolean): RateLimiter {
-  const counters = new Map<RateRule, RateLimiterMemory | RateLimiterPostgres>();
-  const storeClient = { query: ({ text, values }: { text: string; values: unknown[] }) => runSql(db, text, values) };
+interface Counters {
+  own: RateLimiterMemory;
+  shared: RateLimiterPostgres;
+}
 
-  function counterFor(rule: RateRule): RateLimiterMemory | RateLimiterPostgres {
+export function openRateLimiter(db: Database, enabled: boolean): RateLimiter {
+  const storeClient = { query: ({ text, values }: { text: string; values: unknown[] }) => runSql(db, text, values) };
+  const store = {
+    storeClient,
+    storeType: 'pool',
+    tableName: 'rate_limits',
+    tableCreated: true,
+    clearExpiredByTimeout: false,
+  };
+  const counters = new Map<RateRule, Counters>();
+
+  function countersFor(rule: RateRule): Counters {
     const options = { keyPrefix: rule.name, points: rule.most, duration: rule.seconds };
-    const counter = rule.inMemory
-      ? new RateLimiterMemory(options)
-      : new RateLimiterPostgres({
-          ...options,
-          storeClient,
-          storeType: 'pool',
-          tableName: 'rate_limits',
-          tableCreated: true,
-          clearExpiredByTimeout: false,
-        });
-    counters.set(rule, counter);
-    return counter;
+    const made = { own: new RateLimiterMemory(options), shared: new RateLimiterPostgres({ ...options, ...store }) };
+    counters.set(rule, made);
+    return made;
+  }
+
+  async function count(rule: RateRule, key: string): Promise<void> {
+    const { own, shared } = counters.get(rule) ?? countersFor(rule);
+    if (rule.batch && (await own.consume(key)).consumedPoints % rule.batch !== 0) return;
+    // Keys are addresses and member ids, which must not outlive an account.
+    await shared.consume(fingerprint(key), rule.batch ?? 1).catch(async (outcome: unknown) => {
+      if (rule.batch && outcome instanceof RateLimiterRes)
+        await own.block(key, Math.ceil(outcome.msBeforeNext / 1000) || 1);
+      throw outcome;
+    });
   }
 
   return {
     async spend(rule, key) {
       if (!enabled) return;
-      try {
-        // Keys are addresses and member ids, which must not outlive an account.
-        await (counters.get(rule) ?? counterFor(rule)).consume(rule.inMemory ? key : fingerprint(key));
-      } catch (outcome) {
+      await count(rule, key).catch((outcome: unknown) => {
         throw outcome instanceof RateLimiterRes ? new Refusal(429, 'rate_limited', rule.message) : outcome;
-      }
+      });
     },
   };
 }

@@ -15,7 +15,7 @@ const MESSAGES: RateRule = {
   most: CHAT_LIMITS.messagesPerMinute,
   seconds: MINUTE_SECONDS,
   message: 'That is a lot of messages. Wait a minute and try again.',
-  inMemory: true,
+  batch: 20,
 };
 
 function clientIdOf(payload: unknown): string | null {

@@ -7,7 +7,11 @@ import { colors } from '@/theme';
 
 import { sizedPath, type ApiImageProps } from './ApiImage.shared';
 
-onSessionEnd(() => void Promise.allSettled([Image.clearMemoryCache(), Image.clearDiskCache()]));
+export function forgetPhotos(): void {
+  void Promise.allSettled([Image.clearMemoryCache(), Image.clearDiskCache()]);
+}
+
+onSessionEnd(forgetPhotos);
 
 export function ApiImage({ path, thumb, whole, memoryOnly, label = '', style }: ApiImageProps): ReactElement {
   const token = useSession((session) => session.token);

@@ -16,6 +16,10 @@ queryClient.getQueryCache().subscribe(({ type, query }) => {
   if (type === 'removed' && query.queryKey[0] === KEY && query.state.data) URL.revokeObjectURL(query.state.data);
 });
 
+export function forgetPhotos(): void {
+  queryClient.removeQueries({ queryKey: [KEY], type: 'inactive' });
+}
+
 /** An `<img>` can't send the token, so each photo is fetched once and shown from memory. */
 export function ApiImage({ path, thumb, whole, label = '', style }: ApiImageProps): ReactElement {
   const url = sizedPath(path, thumb);

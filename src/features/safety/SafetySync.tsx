@@ -3,6 +3,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { chatsKey } from '@/api/chat';
 import { queryClient } from '@/api/queryClient';
 import { refreshViewStamp, useViewStamp, viewStampKey } from '@/api/safety';
+import { forgetPhotos } from '@/components/photo/ApiImage';
 import { deferred } from '@/features/shell/deferred';
 import { useServerEvent } from '@/realtime/events';
 
@@ -12,6 +13,7 @@ const ReportSheet = deferred('ReportSheet', null);
 
 /** What is on screen refreshes in place, so that no form loses its text. Threads only ever add, so they start again. */
 function dropSavedCopies(): void {
+  forgetPhotos();
   queryClient.removeQueries({ type: 'inactive' });
   void queryClient.resetQueries({ queryKey: chatsKey });
   const handled: unknown[] = [chatsKey[0], viewStampKey[0]];

@@ -1,4 +1,4 @@
-import { sendBlock } from '@/api/safety';
+import { sendBlock, type BlockTarget } from '@/api/safety';
 import { useSession } from '@/auth/session';
 import { askToConfirm, type Menu } from '@/components/overlay/dialogs';
 import { toast, toastFailure } from '@/components/overlay/Toast';
@@ -8,14 +8,21 @@ import { closeReport, openReport, type Reportable } from './openReport';
 
 const { t } = safetyStrings;
 
-export async function offerBlock({ member, afterBlock }: Reportable): Promise<void> {
-  if (!member?.id) return;
-  const name = member.display_name;
+/** Outsiders aren't told who owns a community, and can block its owner all the same. */
+export function blockTargetOf({ member, type, id }: Reportable): { name: string; who: BlockTarget } | undefined {
+  if (member?.id) return { name: member.display_name, who: { user_id: member.id } };
+  return type === 'community' ? { name: t('block.owner'), who: { community_id: id } } : undefined;
+}
+
+export async function offerBlock(subject: Reportable): Promise<void> {
+  const target = blockTargetOf(subject);
+  if (!target) return;
+  const { name, who } = target;
   const words = { title: t('block.title', { name }), message: t('block.message'), confirmLabel: t('block.confirm') };
   if (!(await askToConfirm({ ...words, danger: true }))) return;
-  await sendBlock(member.id).then(() => {
+  await sendBlock(who).then(() => {
     closeReport();
-    afterBlock?.();
+    subject.afterBlock?.();
     toast(t('block.done', { name }));
   }, toastFailure);
 }
@@ -25,7 +32,8 @@ export function safetyOptions(subject: Reportable): Menu<() => unknown>['options
   const { member, type } = subject;
   if (member?.id === useSession.getState().userId) return [];
   const report = { label: t(`report.${type}`), icon: 'flag-outline', value: () => openReport(subject) } as const;
-  if (!member?.id) return [report];
-  const label = t('block.label', { name: member.display_name });
+  const target = blockTargetOf(subject);
+  if (!target) return [report];
+  const label = t('block.label', { name: target.name });
   return [report, { label, icon: 'ban-outline', danger: true, value: () => offerBlock(subject) }];
 }

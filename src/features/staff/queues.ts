@@ -27,7 +27,7 @@ export const QUEUE_KINDS: { [Name in QueueName]: QueueKind<QueueItems[Name]> } =
     heading: (item) => t('reports.heading', { target: t(`targets.${item.target_type}`), count: item.report_count }),
     preview: (item) => reasonLabel(item.reports[0].reason),
     verdicts: ['hide', 'dismiss'],
-    seen: (item) => item.report_count,
+    seen: (item) => item.filings,
   },
   texts: {
     Body: HeldTextBody,

@@ -62,7 +62,7 @@ function TripForm({ trip }: { trip: Trip | null }): ReactElement {
       <DateTimeField
         mode="date"
         label={t('from.label')}
-        min={dayjs().format(DATE)}
+        min={trip && dayjs().isAfter(trip.from) ? trip.from : dayjs().format(DATE)}
         max={dayjs().add(TRIP_LIMITS.monthsAhead, 'month').format(DATE)}
         value={from.field.value}
         onChange={from.field.onChange}

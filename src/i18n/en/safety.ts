@@ -24,7 +24,8 @@ export const safetyStrings = defineStrings('safety', {
     message:
       'You won’t see each other’s profile, plans or messages. Any connection ends, and you leave each other’s plans. We won’t say that you blocked them.',
     confirm: 'Block',
-    done: '{{name}} is blocked',
+    done: 'You blocked {{name}}',
+    owner: 'this community’s owner',
   },
   unblock: {
     label: 'Unblock',
@@ -38,11 +39,13 @@ export const safetyStrings = defineStrings('safety', {
   },
   met: {
     title: 'Report someone I met',
-    intro: 'People from your plans and connections, even if you can no longer open their profile.',
+    intro: 'People from your plans, connections and community chats, even if you can no longer open their profile.',
     plan: 'From a plan · {{date}}',
     connection: 'From your connections · {{date}}',
+    community: 'From a community’s chat · {{date}}',
     emptyTitle: 'Nobody yet',
-    emptyMessage: 'People from your plans and connections appear here. For anyone else, write to support.',
+    emptyMessage:
+      'People from your plans, connections and community chats appear here. For anyone else, write to support.',
   },
   overlap: {
     plan: 'Someone you blocked is also going. You don’t see each other in the app.',

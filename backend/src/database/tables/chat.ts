@@ -11,6 +11,7 @@ export interface ChatTables {
     community_id: string | null;
     connection_id: string | null;
     last_seq: Generated<number>;
+    had_leaver: Generated<boolean>;
   };
   conversation_members: {
     conversation_id: string;

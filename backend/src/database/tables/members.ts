@@ -52,7 +52,7 @@ export interface MemberTables {
   photos: {
     id: string;
     user_id: string;
-    purpose: StoredPurpose;
+    purpose: StoredPurpose | 'evidence';
     held_for: HoldReason | null;
     position: Generated<number>;
     moderation: Generated<PhotoModeration>;

@@ -7,6 +7,7 @@ import type { DefaultedInstant, Instant, Moderation } from './columns';
 export interface PlanTables {
   plans: {
     id: Generated<string>;
+    /** Null once the host is purged, but by then nobody can see or change the plan. */
     host_id: string;
     client_id: string | null;
     partner_id: string | null;

@@ -14,6 +14,7 @@ export interface ReportTables {
     subject_id: string | null;
     reason: ReportReason;
     urgent: Generated<boolean>;
+    filings: Generated<number>;
     note: string | null;
     status: Generated<ReportState>;
     snapshot: Json<ReportSnapshot>;

@@ -65,6 +65,17 @@ export async function findPhotoIdsOf(db: Database, userId: string): Promise<stri
   return photos.map(({ id }) => id);
 }
 
+/** Guests have readings with each other, and can report each other, through a plan. So it stays, with none of the host's words. */
+export async function emptySharedPlans(db: Database, hostId: string): Promise<void> {
+  await sql`
+    with emptied as (
+      update plans set host_id = null, client_id = null, title = 'A plan', description = '', place_name = '', lat = null, lng = null
+      where host_id = ${hostId} and kind <> 'one_to_one' and (select count(*) from plan_requests where plan_id = plans.id) > 1
+      returning id),
+    held as (delete from held_texts where request_id in (select id from plan_requests where plan_id in (table emptied)))
+    update plan_requests set message = null where plan_id in (table emptied)`.execute(db);
+}
+
 /** Foreign keys take the member's other rows. Codes and jobs have none, so they are named here. */
 export async function deleteAccountRows(db: Database, userId: string): Promise<void> {
   await sql`

@@ -3,6 +3,7 @@ import { sunSignOf } from '../../astrology/birth-signs';
 import { ageOn, checkBirthDate } from '../../shared/age';
 import { transact, type Context } from '../../shared/context';
 import { invalid, missing } from '../../shared/refusal';
+import { appointDeputies } from '../communities/memberships.service';
 import { notify, type NoticeKind } from '../notices/notify';
 import { changeProfileRow, lockProfile } from '../profiles/profiles.queries';
 import { changeAccountRow, lockAccount } from './account.queries';
@@ -10,6 +11,7 @@ import { cancelHostedPlans, leaveJoinedPlans, outdateCopiesOf, signOutEverywhere
 
 /** What staff can do to an account. */
 
+const SUSPENDED: NoticeKind = { name: 'suspended', topic: 'account', mailSubject: 'Your account is suspended' };
 const RESTORED: NoticeKind = { name: 'suspension_lifted', topic: 'account', mailSubject: 'Your account is open again' };
 
 /** Gives whether it is suspended. */
@@ -29,6 +31,9 @@ export function suspendMember(ctx: Context, userId: string, reason: string): Pro
     await outdateCopiesOf(ctx, userId);
     await cancelHostedPlans(ctx, userId);
     await leaveJoinedPlans(ctx, userId, { keepPast: true });
+    await appointDeputies(ctx, userId);
+    const text = 'Your account was suspended. Sign in to see why, or to write to support.';
+    await notify(ctx, { to: [userId], kind: SUSPENDED, link: '/support', text });
   });
 }
 

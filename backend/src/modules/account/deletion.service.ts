@@ -7,6 +7,7 @@ import { endTogetherOf } from '../together/together.service';
 import {
   changeAccountRow,
   deleteAccountRows,
+  emptySharedPlans,
   endConnectionsOf,
   findAccountsDeletedBefore,
   findPhotoIdsOf,
@@ -37,6 +38,7 @@ export function requestDeletion(ctx: Context, userId: string): Promise<void> {
 /** Files go first: if that fails, the rows that name them are still there for the next run. */
 async function purgeAccount(ctx: Context, userId: string): Promise<void> {
   for (const photoId of await findPhotoIdsOf(ctx.db, userId)) await removePhotoFiles(ctx, photoId);
+  await emptySharedPlans(ctx.db, userId);
   await deleteAccountRows(ctx.db, userId);
 }
 

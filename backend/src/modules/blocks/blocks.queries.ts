@@ -3,12 +3,21 @@ import { sql } from 'kysely';
 import type { BlockedMember } from '../../../../contract/blocks';
 import { PAGE_SIZE } from '../../../../contract/limits';
 import type { Database } from '../../database/connection';
-import { couldViewMember } from '../../database/visibility';
+import { couldViewCommunity, couldViewMember } from '../../database/visibility';
 import type { InstantAndId } from '../../shared/paging';
 
 export async function knowsOfMember(db: Database, viewerId: string, memberId: string): Promise<boolean> {
   const { rows } = await sql`select where ${couldViewMember(viewerId, memberId)}`.execute(db);
   return rows.length > 0;
+}
+
+export async function findOwnerOf(
+  db: Database,
+  viewerId: string,
+  communityId: string,
+): Promise<string | null | undefined> {
+  const community = db.selectFrom('communities').select('owner_id').where('id', '=', communityId);
+  return (await community.where(couldViewCommunity(viewerId)).executeTakeFirst())?.owner_id;
 }
 
 /** False when the block was there already. */

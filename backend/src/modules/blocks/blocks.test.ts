@@ -79,3 +79,15 @@ test.each(['blocker', 'blocked'])('the blocker is told when the %s joins a commu
   expect(await noticeKinds(ana)).toContain('block_overlap');
   expect(await noticeKinds(ben)).not.toContain('block_overlap');
 });
+
+test("an outsider blocks a community's owner, and no longer sees the community", async () => {
+  const [owner, outsider] = [await newMember(server), await newMember(server)];
+  const { id, path } = await newCommunity(owner);
+  expect((await outsider.post('/blocks', {})).status).toBe(422);
+  await dataOf(outsider.post('/blocks', { community_id: id }));
+
+  expect(await dataOf(outsider.get('/blocks'))).toMatchObject([{ id: owner.id }]);
+  expect((await outsider.get(path)).status).toBe(404);
+  expect(await dataOf(outsider.get('/discover/communities'))).not.toContainEqual(expect.objectContaining({ id }));
+  await dataOf(outsider.post('/reports', { target_type: 'community', target_id: id, reason: 'scam' }));
+});

@@ -2,7 +2,7 @@ import { sql, type RawBuilder } from 'kysely';
 
 import type { ChatMember } from '../../../../contract/chat';
 import { notBlocked, type Who } from '../../database/visibility';
-import { memberCard } from '../profiles/member-card';
+import { memberCard, standInCard, UNAVAILABLE } from '../profiles/member-card';
 
 /** Who may read which chat and which message. The names `chat`, `seat` and `messages` are shared by all of these. */
 
@@ -27,11 +27,6 @@ export function mayReadMessage(viewerId: string): RawBuilder<boolean> {
     and (messages.sender_id is null or ${notBlocked(viewerId, sql`messages.sender_id`)}))`;
 }
 
-function nobodyCalled(name: string): RawBuilder<ChatMember> {
-  const card: ChatMember = { id: null, display_name: name, photo_url: null, verified: false, is_sample: false };
-  return sql`${sql.lit(JSON.stringify(card))}::json`;
-}
-
 /** A ChatMember. Messages outlive their sender's profile, so one that can't be shown gets a stand-in. */
 export function chatMemberCard(
   viewer: Who,
@@ -39,6 +34,6 @@ export function chatMemberCard(
   card: RawBuilder<unknown> = memberCard(viewer, member),
 ): RawBuilder<ChatMember> {
   return sql`coalesce((
-    select case when users.listed or users.id = ${viewer} then ${card} else ${nobodyCalled('Unavailable member')} end
-    from users where users.id = ${member} and users.status <> 'deletion_pending'), ${nobodyCalled('Deleted user')})`;
+    select case when users.listed or users.id = ${viewer} then ${card} else ${standInCard(sql`users.id`, UNAVAILABLE)} end
+    from users where users.id = ${member} and users.status <> 'deletion_pending'), ${standInCard(sql`null`, 'Deleted user')})`;
 }

@@ -109,10 +109,11 @@ test.each([
   const { ana, ben, chatId } = await directChat();
   await server.ownerSql(`${change} where id = '${ben.id}'`);
 
+  const id = name === 'Deleted user' ? null : ben.id;
   const chat = await dataOf(ana.get(`/conversations/${chatId}`));
-  expect(chat).toMatchObject({ title: name, photo_url: null, member: { id: null }, can_send: false });
+  expect(chat).toMatchObject({ title: name, photo_url: null, member: { id }, can_send: false });
   const messages = await dataOf(ana.get(`/conversations/${chatId}/messages`));
-  expect(messages).toMatchObject([{ body: 'Hello', sender: { id: null, display_name: name } }]);
+  expect(messages).toMatchObject([{ body: 'Hello', sender: { id, display_name: name } }]);
   expect(await say(await ana.connect(), chatId, 'Hi')).toMatchObject({ code: 'member_unavailable', resend: false });
 });
 

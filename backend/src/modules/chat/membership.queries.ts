@@ -50,18 +50,16 @@ export async function takeSeat(db: Database, seat: Seat, withHistory: boolean, n
 /** One member's seat, or with no member everyone's. */
 export async function vacateSeats(db: Database, { type, id }: ChatRef, memberId?: string): Promise<Seat[]> {
   const { rows } = await sql<Seat>`
-    with chat as (select id, last_seq from conversations where ${sql.ref(REF_COLUMN[type])} = ${id} for no key update)
+    with chat as (update conversations set had_leaver = true where ${sql.ref(REF_COLUMN[type])} = ${id} returning id, last_seq)
     update conversation_members set left_seq = chat.last_seq from chat
     where conversation_id = chat.id and left_seq is null ${memberId ? sql`and user_id = ${memberId}` : sql``}
     returning conversation_id, user_id`.execute(db);
   return rows;
 }
 
-export async function hasVacatedSeat(db: Database, { type, id }: ChatRef): Promise<boolean> {
-  const { rows } = await sql`
-    select from conversations chat join conversation_members seat on seat.conversation_id = chat.id
-    where ${sql.ref(REF_COLUMN[type])} = ${id} and seat.left_seq is not null limit 1`.execute(db);
-  return rows.length > 0;
+export async function hadLeaver(db: Database, { type, id }: ChatRef): Promise<boolean> {
+  const chat = db.selectFrom('conversations').select('had_leaver').where(REF_COLUMN[type], '=', id);
+  return !!(await chat.executeTakeFirst())?.had_leaver;
 }
 
 export async function deleteConversation(db: Database, { type, id }: ChatRef): Promise<void> {

@@ -6,7 +6,7 @@ import { tellMembers } from '../../socket/rooms';
 import { tellOfNewOverlap } from '../blocks/overlaps.service';
 import {
   deleteConversation,
-  hasVacatedSeat,
+  hadLeaver,
   takeSeat,
   upsertConversation,
   vacateSeats,
@@ -47,7 +47,7 @@ export async function removeFromChat(ctx: Context, chat: ChatRef, memberId: stri
 }
 
 export function hasFormerMembers(ctx: Context, chat: ChatRef): Promise<boolean> {
-  return hasVacatedSeat(ctx.db, chat);
+  return hadLeaver(ctx.db, chat);
 }
 
 /** Takes everyone out. The messages are kept, so that they can still be reported. */

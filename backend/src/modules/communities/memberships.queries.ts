@@ -1,15 +1,23 @@
-import { sql, type Selectable } from 'kysely';
+import { sql, type RawBuilder, type Selectable } from 'kysely';
 
 import type { RosterEntry } from '../../../../contract/communities';
 import type { CommunityRole, MembershipStatus } from '../../../../contract/communities-limits';
 import { PAGE_SIZE } from '../../../../contract/limits';
+import type { MemberCard } from '../../../../contract/profiles';
 import type { Database } from '../../database/connection';
 import type { Tables } from '../../database/tables';
-import { mayViewMember } from '../../database/visibility';
+import { mayManageMember, mayViewMember } from '../../database/visibility';
 import type { InstantAndId } from '../../shared/paging';
-import { cardColumns } from '../profiles/member-card';
+import { cardOrStandIn } from '../profiles/member-card';
 
 export type MembershipRow = Selectable<Tables['memberships']>;
+
+/** For the table `memberships`, under that name. Admins keep sight of those whom they might remove, or have removed. */
+function showsTo(viewerId: string, communityId: string): RawBuilder<boolean> {
+  const member = sql`memberships.user_id`;
+  return sql`(${mayViewMember(viewerId, member)} or (memberships.status in ('active', 'removed') and ${mayManageMember(viewerId, member)}
+    and exists (select from memberships own where own.community_id = ${communityId} and own.user_id = ${viewerId} and own.role = 'admin')))`;
+}
 
 /** Undefined too when the viewer may not see that member. */
 export function findMembership(
@@ -23,7 +31,7 @@ export function findMembership(
     .selectAll()
     .where('community_id', '=', communityId)
     .where('user_id', '=', memberId)
-    .where(mayViewMember(viewerId, sql`memberships.user_id`))
+    .where(showsTo(viewerId, communityId))
     .executeTakeFirst();
 }
 
@@ -58,6 +66,15 @@ export async function findHeir(db: Database, communityId: string): Promise<strin
   return rows[0]?.user_id;
 }
 
+/** Gives the longest-serving member, who is then an admin. */
+export async function promoteIfNoAdminCanAct(db: Database, communityId: string): Promise<string | undefined> {
+  const { rows } = await sql<{ user_id: string }>`
+    update memberships set role = 'admin' from users
+    where community_id = ${communityId} and user_id = ${(await findHeir(db, communityId)) ?? null} and role = 'member'
+      and users.id = user_id and users.status = 'active' returning user_id`.execute(db);
+  return rows[0]?.user_id;
+}
+
 /** In the order of their ids, so that two callers lock them in the same order. */
 export async function findCommunityIdsOf(db: Database, memberId: string): Promise<string[]> {
   const own = db.selectFrom('memberships').select('community_id').where('user_id', '=', memberId);
@@ -83,15 +100,14 @@ export async function findRoster(
   status: MembershipStatus,
   after?: InstantAndId,
 ): Promise<RosterEntry[]> {
-  const { rows } = await sql<RosterEntry>`
-    select ${cardColumns(viewerId)}, listed.status, listed.role, listed.since,
+  const { rows } = await sql<Omit<RosterEntry, keyof MemberCard> & { card: MemberCard }>`
+    select ${cardOrStandIn(viewerId, sql`listed.user_id`)} as card, listed.status, listed.role, listed.since,
       listed.user_id = (select owner_id from communities where id = ${communityId}) as owner
     from (
       select * from memberships
-      where community_id = ${communityId} and status = ${status} and ${mayViewMember(viewerId, sql`memberships.user_id`)}
+      where community_id = ${communityId} and status = ${status} and ${showsTo(viewerId, communityId)}
         ${after ? sql`and (since, user_id) > (${after[0]}, ${after[1]})` : sql``}
       order by since, user_id limit ${sql.lit(PAGE_SIZE + 1)}
-    ) listed join profiles on profiles.user_id = listed.user_id
-    order by listed.since, listed.user_id`.execute(db);
-  return rows;
+    ) listed order by listed.since, listed.user_id`.execute(db);
+  return rows.map(({ card, ...place }) => ({ ...card, ...place }));
 }

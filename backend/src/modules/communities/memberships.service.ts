@@ -2,7 +2,7 @@ import type { CommunityRole, MembershipStatus } from '../../../../contract/commu
 import { transact, type Context } from '../../shared/context';
 import { missing, notAllowed } from '../../shared/refusal';
 import { addToChat, closeChat, removeFromChat } from '../chat/membership.service';
-import { tellOfLeaving } from '../plans/plan-notices';
+import { tellOfLeaving, tellOfRemoval } from '../plans/plan-notices';
 import { cancelPlan } from '../plans/plans.service';
 import { applyRequestStatus } from '../plans/requests.service';
 import { changeCommunityRow, deleteCommunityRow, lockCommunity } from './communities.queries';
@@ -16,6 +16,7 @@ import {
   findCommunityIdsOf,
   findHeir,
   findMembership,
+  promoteIfNoAdminCanAct,
   saveMembership,
   setRole,
 } from './memberships.queries';
@@ -58,7 +59,9 @@ export async function showOut(
     if (plan.host_id === user_id) await cancelPlan(ctx, user_id, plan.id);
     const request = requests.find(({ plan_id }) => plan_id === plan.id);
     if (request) await applyRequestStatus(ctx, plan, request, as);
-    if (request?.status === 'confirmed') await tellOfLeaving(ctx, plan);
+    if (request?.status !== 'confirmed') continue;
+    await tellOfLeaving(ctx, plan);
+    if (as === 'removed') await tellOfRemoval(ctx, plan, user_id);
   }
   await changeMemberCount(ctx.db, community_id, -1);
   await removeFromChat(ctx, { type: 'community', id: community_id }, user_id);
@@ -113,4 +116,13 @@ export function leaveAllCommunities(ctx: Context, memberId: string): Promise<voi
   return transact(ctx, async (ctx) => {
     for (const communityId of await findCommunityIdsOf(ctx.db, memberId)) await stepOut(ctx, memberId, communityId);
   });
+}
+
+/** For a member who has just been suspended. They keep their communities, but each needs an admin who can act. */
+export async function appointDeputies(ctx: Context, memberId: string): Promise<void> {
+  for (const communityId of await findCommunityIdsOf(ctx.db, memberId)) {
+    await lockCommunity(ctx.db, memberId, communityId);
+    const deputyId = await promoteIfNoAdminCanAct(ctx.db, communityId);
+    if (deputyId) await tellOfMembership(ctx, communityId, 'promoted', [deputyId]);
+  }
 }

@@ -15,6 +15,7 @@ import { conflict, invalid, missing, notAllowed } from '../../shared/refusal';
 import { addToChat, closeChat, postOnBehalf } from '../chat/membership.service';
 import { ACTOR, notify, type NoticeKind } from '../notices/notify';
 import { revoiceReadingsBetween } from '../readings/writing.service';
+import { checkNotUnderReview } from '../reports/under-review';
 import { screenTexts, takeWaitingText } from '../screening/screening.service';
 import { endTogetherOf } from '../together/together.service';
 import {
@@ -68,6 +69,7 @@ async function checkContext(ctx: Context, askerId: string, body: NewConnectionBo
 /** `reply` is the other's own request, when each asked the other. It is romantic only if both said so. */
 async function connect(ctx: Context, request: ConnectionRow, reply?: NewConnectionBody): Promise<void> {
   const { id, from_id, to_id } = request;
+  await checkNotUnderReview(ctx, to_id);
   const chat = { type: 'direct', id } as const;
   const conversation_id = await addToChat(ctx, chat, from_id);
   await addToChat(ctx, chat, to_id);

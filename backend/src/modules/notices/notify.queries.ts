@@ -19,7 +19,7 @@ export async function insertNotices(db: Database, notice: NoticeForMany): Promis
       from users reader
       where reader.id = any(${notice.to}::uuid[]) and reader.status <> 'deletion_pending'
         and (${actor} is null or (reader.id <> ${actor} and ${mayViewMember(sql`reader.id`, actor)}))
-      returning user_id, actor_id, plan_id, community_id, wording)
+      returning user_id, actor_id, plan_id, community_id, wording, created_at)
     select array(select user_id::text from written) as told,
       (select ${noticeText} from written notices limit 1) as text`.execute(db);
   return rows[0];

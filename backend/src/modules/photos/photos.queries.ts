@@ -51,18 +51,28 @@ export async function insertPhoto(db: Database, photo: Insertable<Tables['photos
   return row.photo;
 }
 
-export async function deletePhotoRows(db: Database, ids: string[]): Promise<void> {
-  await sql`delete from photos where id = any(${ids}::uuid[])`.execute(db);
+/** For the table `photos`, under that name. */
+export const isReported = sql<boolean>`photos.id::text in (
+  select jsonb_array_elements_text(snapshot -> 'photo_ids') from reports where status = 'open')`;
+
+/** Gives the ids that went. One that an open report names is only taken out of view, and kept for staff. */
+export async function deletePhotoRows(db: Database, ids: string[]): Promise<{ id: string }[]> {
+  const { rows } = await sql<{ id: string }>`
+    with kept as (
+      update photos set purpose = 'evidence', moderation = 'rejected', held_for = null
+      where id = any(${ids}::uuid[]) and ${isReported} returning id)
+    delete from photos where id = any(${ids}::uuid[]) and id not in (table kept) returning id`.execute(db);
+  return rows;
 }
 
 export async function placePhotos(db: Database, ids: string[]): Promise<void> {
   await sql`update photos set position = array_position(${ids}::uuid[], id) where id = any(${ids}::uuid[])`.execute(db);
 }
 
-/** Uploaded for a form that was never saved, or since replaced. */
+/** Uploaded for a form that was never saved, since replaced, or kept for a report. */
 export async function findUnusedPhotos(db: Database, uploadedBefore: Date): Promise<string[]> {
   const { rows } = await sql<{ id: string }>`
-    select id from photos where purpose in ('plan', 'cover') and created_at < ${uploadedBefore}
+    select id from photos where purpose in ('plan', 'cover', 'evidence') and created_at < ${uploadedBefore}
       and not exists (select from plans where plans.photo_id = photos.id)
       and not exists (select from communities where communities.cover_id = photos.id)`.execute(db);
   return rows.map(({ id }) => id);

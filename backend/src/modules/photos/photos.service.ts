@@ -102,12 +102,7 @@ export async function checkOwnPhoto(
 
 export function discardPhotos(ctx: Context, ids: string[]): Promise<void> {
   return transact(ctx, async (ctx) => {
-    await deletePhotoRows(ctx.db, ids);
-    await ctx.jobs.add(
-      ctx,
-      REMOVE_PHOTO_FILES,
-      ids.map((id) => ({ id })),
-    );
+    await ctx.jobs.add(ctx, REMOVE_PHOTO_FILES, await deletePhotoRows(ctx.db, ids));
   });
 }
 

@@ -28,7 +28,7 @@ export async function setPhotoModeration(
 ): Promise<{ user_id: string; purpose: StoredPurpose } | undefined> {
   const { rows } = await sql<{ user_id: string; purpose: StoredPurpose }>`
     update photos set moderation = ${moderation}, held_for = null
-    where id = ${photoId} and purpose <> 'selfie' and moderation <> ${moderation} returning user_id, purpose`.execute(
+    where id = ${photoId} and purpose not in ('selfie', 'evidence') and moderation <> ${moderation} returning user_id, purpose`.execute(
     db,
   );
   return rows[0];

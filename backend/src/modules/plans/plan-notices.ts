@@ -56,12 +56,18 @@ export async function tellOfMove(
 const FACTS = { time: ['starts_at', 'ends_at'], place: ['place_id', 'place_name', 'lat', 'lng'] } as const;
 
 /** Says that the time or the place changed, and never to what. With no actor, it comes while the host is under review too. */
+async function tellOfChanged(ctx: Context, plan: HostedPlan, facts: (keyof typeof FACTS)[]): Promise<void> {
+  const to = await findGuestsToTell(ctx.db, plan, ['confirmed']);
+  await tell(ctx, plan, { to, kind: KINDS.changed, text: `The host changed the ${facts.join(' and ')} of ${PLAN}.` });
+}
+
 export async function tellOfChange(ctx: Context, before: PlanRow, after: PlanRow): Promise<void> {
   const changed = (['time', 'place'] as const).filter((fact) => FACTS[fact].some((key) => before[key] !== after[key]));
-  if (changed.length === 0) return;
-  const to = await findGuestsToTell(ctx.db, after, ['confirmed']);
-  const text = `The host changed the ${changed.join(' and ')} of ${PLAN}.`;
-  await tell(ctx, after, { to, kind: KINDS.changed, text });
+  if (changed.length > 0) await tellOfChanged(ctx, after, changed);
+}
+
+export function tellOfNewVenue(ctx: Context, plan: HostedPlan): Promise<void> {
+  return tellOfChanged(ctx, plan, ['place']);
 }
 
 /** Has no actor, so it reaches the guests of a host who was just suspended or deleted. */

@@ -7,6 +7,7 @@ import type { Tables } from '../../database/tables';
 import {
   belongsTo,
   isGoing,
+  mayManageMember,
   mayViewCommunity,
   mayViewMember,
   mayViewPlan,
@@ -15,7 +16,7 @@ import {
 import type { InstantAndId } from '../../shared/paging';
 import { chatIdFor } from '../chat/membership.queries';
 import { photoJson } from '../photos/photos.queries';
-import { memberCard } from '../profiles/member-card';
+import { cardOrStandIn, memberCard } from '../profiles/member-card';
 import { heldMarks, textAsSeenBy } from '../screening/own-texts';
 import { planSummaryColumns } from './plan-summary';
 
@@ -74,8 +75,7 @@ export async function findPlanDetail(
   planId: string,
   now: Date,
 ): Promise<PlanDetail | undefined> {
-  const guestCard = memberCard(viewerId, sql`guest.user_id`);
-  const visibleGuests = sql`plan_requests guest where guest.plan_id = plans.id and ${mayViewMember(viewerId, sql`guest.user_id`)}`;
+  const [guest, guests] = [sql`guest.user_id`, sql`plan_requests guest where guest.plan_id = plans.id`];
   const { rows } = await sql<PlanDetailRow>`
     select ${planSummaryColumns(viewerId, now)}, ${textAsSeenBy(viewerId, 'plan', 'description')} as description,
       (select ${heldMarks(viewerId, 'request')} from plan_requests
@@ -85,17 +85,18 @@ export async function findPlanDetail(
       (select json_build_object('id', communities.id, 'name', communities.name, 'joined', ${belongsTo(viewerId, sql`communities.id`)})
         from communities where communities.id = plans.community_id and ${mayViewCommunity(viewerId)}) as community,
       (select ${photoJson} from photos where photos.id = plans.photo_id and ${photoPassed(viewerId)}) as photo,
-      (select coalesce(json_agg(${guestCard} order by guest.updated_at, guest.id), '[]') from ${visibleGuests}
-        and guest.status = 'confirmed' and (plans.kind <> 'one_to_one' or ${isGoing(viewerId)})) as attendees,
+      (select coalesce(json_agg(${memberCard(viewerId, guest)} order by guest.updated_at, guest.id), '[]') from ${guests}
+        and ${mayViewMember(viewerId, guest)} and guest.status = 'confirmed' and (plans.kind <> 'one_to_one' or ${isGoing(viewerId)})) as attendees,
       (select json_build_object('place_name', ${textAsSeenBy(viewerId, 'plan', 'place_name')},
           'lat', plans.lat, 'lng', plans.lng, 'reading_opt_in', party.reading_opt_in,
           'conversation_id', ${chatIdFor(viewerId, 'plan', sql`plans.id`)})
         from plan_party party where party.plan_id = plans.id and party.user_id = ${viewerId}) as for_party,
       case when plans.host_id = ${viewerId} then (
         select json_build_object('requests', coalesce(json_agg(
-          json_build_object('id', guest.id, 'status', guest.status, 'message', guest.message, 'member', ${guestCard})
+          json_build_object('id', guest.id, 'status', guest.status, 'message', guest.message, 'member', ${cardOrStandIn(viewerId, guest)})
           order by guest.created_at, guest.id), '[]'))
-        from ${visibleGuests} and guest.status in ('requested', 'confirmed')) end as for_host
+        from ${guests} and ((guest.status = 'requested' and ${mayViewMember(viewerId, guest)})
+          or (guest.status = 'confirmed' and ${mayManageMember(viewerId, guest)}))) end as for_host
     from plans where plans.id = ${planId} and ${mayViewPlan(viewerId)}`.execute(db);
   if (rows.length === 0) return undefined;
   const { for_party, for_host, ...plan } = rows[0];

@@ -7,13 +7,13 @@ import { instantAndId, pageOf, readCursor, type Listing } from '../../shared/pag
 import { conflict, invalid, missing, notAllowed } from '../../shared/refusal';
 import { addToChat } from '../chat/membership.service';
 import { lockAsAdmin } from '../communities/community-access';
-import { tellOfCommunityPlan } from '../communities/community-notices';
 import { checkOwnPhoto } from '../photos/photos.service';
 import { knownPlace } from '../places/known-place';
 import { lockProfile } from '../profiles/profiles.queries';
 import { rewriteReadingsOf } from '../readings/writing.service';
 import { screenTexts } from '../screening/screening.service';
-import { tellOfCancellation, tellOfChange, tellOfProposal } from './plan-notices';
+import { announcePlan } from './announce-plan';
+import { tellOfCancellation, tellOfChange } from './plan-notices';
 import { checkCommunityNamed, checkNotOver, checkTerms, statusAfterChange } from './plan-rules';
 import {
   changePlanRow,
@@ -92,8 +92,7 @@ export async function publishPlan(
     const { id } = await insertPlan(ctx.db, plan);
     await screenTexts(ctx, { type: 'plan', id }, hostId, plan);
     await addToChat(ctx, { type: 'plan', id }, hostId);
-    if (partner_id) await tellOfProposal(ctx, { id, host_id: hostId }, partner_id);
-    if (body.community_id) await tellOfCommunityPlan(ctx, body.community_id, { id, host_id: hostId });
+    await announcePlan(ctx, id);
     return id;
   });
   return showPlan(ctx, hostId, planId);
@@ -131,6 +130,7 @@ export async function changePlan(
 
     const after = await changePlanRow(ctx.db, planId, { ...change, status: statusAfterChange(wanted, ctx.now()) });
     await tellOfChange(ctx, before, after);
+    if (before.moderation === 'flagged') await announcePlan(ctx, planId);
     const readingFacts = ['category', 'starts_at', 'ends_at', 'timezone'] as const;
     if (readingFacts.some((fact) => after[fact] !== before[fact])) await rewriteReadingsOf(ctx, after);
   });

@@ -5,6 +5,7 @@ import { addToChat, hasFormerMembers, removeFromChat } from '../chat/membership.
 import { checkIsMember } from '../communities/community-access';
 import { findMembership } from '../communities/memberships.queries';
 import { queueReadingsFor } from '../readings/writing.service';
+import { checkNotUnderReview } from '../reports/under-review';
 import { screenTexts } from '../screening/screening.service';
 import { tellOfMove, tellOfRequest } from './plan-notices';
 import { checkNotOver, checkTakesGuests, statusAfterChange } from './plan-rules';
@@ -102,6 +103,7 @@ export function moveRequest(ctx: Context, actorId: string, requestId: string, mo
     if (move.to === 'confirmed') {
       if (plan.moderation !== 'ok')
         throw conflict('under_review', "This plan is under review, so it can't take guests yet.");
+      await checkNotUnderReview(ctx, actorId);
       if (!request.guest_visible) throw conflict('guest_unavailable', 'This member is no longer available.');
       checkTakesGuests(plan, ctx.now());
     }

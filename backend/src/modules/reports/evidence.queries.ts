@@ -48,7 +48,9 @@ const EVIDENCE_OF: Record<ReportTarget['type'], EvidenceQuery> = {
     from messages reported where id = ${id} and exists (${messagesSentTo(reporterId)} and messages.id = ${id})`,
 
   plan: (reporterId, id, reportedBefore) => sql`
-    select host_id as subject_id, title, description as text,
+    select host_id as subject_id, title, concat_ws(E'\\n\\n', nullif(description, ''), (
+        select 'Venue: ' || place_name from conversations chat join conversation_members seat on seat.conversation_id = chat.id
+        where chat.plan_id = plans.id and seat.user_id = ${reporterId})) as text,
       array_remove(array[photo_id::text], null) as photo_ids, '[]'::json as messages
     from plans where id = ${id} and (${reportedBefore} or ${couldViewPlan(reporterId)})`,
 

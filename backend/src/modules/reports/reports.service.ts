@@ -7,9 +7,11 @@ import { instantAndId, pageOf, readCursor, type Listing } from '../../shared/pag
 import { missing, notAllowed } from '../../shared/refusal';
 import { outdateViews } from '../blocks/view-stamps.service';
 import { setHidden } from '../screening/review.service';
+import { isHiddenByStaff } from '../staff/log.queries';
 import { findEvidence, findHolders } from './evidence.queries';
+import { mergeSnapshots } from './merge-snapshots';
 import { findMetMembers } from './met.queries';
-import { closeOpenReports, lockReportsOn, tallyReports, upsertReport } from './reports.queries';
+import { closeOpenReports, countReporters, findOpenSnapshot, lockReportsOn, upsertReport } from './reports.queries';
 
 export async function hideOrRestore(ctx: Context, target: ReportTarget, hidden: boolean): Promise<void> {
   await setHidden(ctx, target, hidden);
@@ -25,19 +27,19 @@ export function fileReport(ctx: Context, reporterId: string, body: NewReportBody
     const { subject_id, ...snapshot } = evidence;
     if (subject_id === reporterId) throw notAllowed('own_content', `You can't report your own ${target.type}.`);
 
-    const before = await tallyReports(ctx.db, target);
+    const before = await countReporters(ctx.db, target);
+    const earlier = await findOpenSnapshot(ctx.db, reporterId, target);
     const receipt = await upsertReport(ctx.db, {
       ...body,
       note: body.note || null,
       reporter_id: reporterId,
       subject_id,
       urgent: REPORT_REASONS.some(({ id, urgent }) => urgent && id === body.reason),
-      snapshot: JSON.stringify(snapshot),
+      snapshot: JSON.stringify(earlier ? mergeSnapshots(earlier, snapshot) : snapshot),
       created_at: ctx.now(),
     });
-    const { reporters } = await tallyReports(ctx.db, target);
-    if (reporters > before.reporters && reporters >= REPORT_LIMITS.reportersToHide)
-      await hideOrRestore(ctx, target, true);
+    const reporters = await countReporters(ctx.db, target);
+    if (reporters > before && reporters >= REPORT_LIMITS.reportersToHide) await hideOrRestore(ctx, target, true);
     return receipt;
   });
 }
@@ -47,16 +49,14 @@ export async function listMetMembers(ctx: Context, viewerId: string, cursor?: st
   return pageOf(rows, PAGE_SIZE, ({ met_at, id }) => [met_at, id]);
 }
 
-/** Decides every open report on the target, and gives how many there were. Actioning hides it; dismissal restores it. */
+/** Decides every open report on the target, and gives how many filings they held. Actioning hides it; dismissal restores it. */
 export function closeReports(ctx: Context, target: ReportTarget, outcome: 'actioned' | 'dismissed'): Promise<number> {
   return transact(ctx, async (ctx) => {
     await lockReportsOn(ctx.db, target);
-    const { reporters, actioned_before } = await tallyReports(ctx.db, target);
     const closed = await closeOpenReports(ctx.db, target, outcome, ctx.now());
-    // Dismissing a late report must not undo an earlier decision to take the target down.
-    const earlierDecisionStands = actioned_before && reporters < REPORT_LIMITS.reportersToHide;
     if (outcome === 'actioned') await hideOrRestore(ctx, target, true);
-    else if (closed > 0 && !earlierDecisionStands) await hideOrRestore(ctx, target, false);
+    // Dismissing late reports must not undo an earlier decision to take the target down.
+    else if (closed > 0 && !(await isHiddenByStaff(ctx.db, target))) await hideOrRestore(ctx, target, false);
     return closed;
   });
 }

@@ -1,8 +1,9 @@
 import { expect, test } from 'vitest';
 
+import { say } from '../../testing/chats';
 import { dataOf } from '../../testing/client';
 import { newCommunity } from '../../testing/community-scenes';
-import { confirmGuest, newMember, newPlan, readingOf } from '../../testing/scenes';
+import { confirmGuest, connectionBody, newMember, newPlan, readingOf } from '../../testing/scenes';
 import { serverForSuite } from '../../testing/suite';
 import { hideOrRestore } from './reports.service';
 
@@ -41,4 +42,34 @@ test("a reading doesn't give away the title of a plan that its reader can no lon
     'A plan',
     plan.title,
   ]);
+});
+
+test('a hidden member confirms no guest and accepts no connection', async () => {
+  const [host, asker] = [await newMember(server), await newMember(server)];
+  const request = await dataOf(asker.post(`/plans/${(await newPlan(host)).id}/requests`));
+  const connection = await dataOf(asker.post('/connections', connectionBody(host)));
+  await hideOrRestore(server.ctx, { type: 'profile', id: host.id }, true);
+
+  expect((await host.post(`/requests/${request.id}/confirm`)).error?.code).toBe('under_review');
+  expect((await host.post(`/connections/${connection.id}/accept`)).error?.code).toBe('under_review');
+});
+
+test('a hidden member can still be blocked from their message, and removed by a host or an admin', async () => {
+  const [host, hidden, other] = [await newMember(server), await newMember(server), await newMember(server)];
+  const [plan, community] = [await newPlan(host), await newCommunity(host, {}, hidden, other)];
+  const requestId = await confirmGuest(host, hidden, plan.id);
+  await hideOrRestore(server.ctx, { type: 'profile', id: hidden.id }, true);
+  await say(await hidden.connect(), community.conversation_id, 'Still here');
+  const standIn = { id: hidden.id, display_name: 'Unavailable member', photo_url: null };
+
+  expect(await dataOf(other.get(`/conversations/${community.conversation_id}/messages`))).toMatchObject([
+    { sender: standIn },
+  ]);
+  expect(await dataOf(other.get(`${community.path}/members`))).toHaveLength(2);
+  await dataOf(other.post('/blocks', { user_id: hidden.id }));
+
+  expect((await dataOf(host.get(`/plans/${plan.id}`))).requests).toMatchObject([{ id: requestId, member: standIn }]);
+  expect(await dataOf(host.get(`${community.path}/members`))).toContainEqual(expect.objectContaining(standIn));
+  await dataOf(host.post(`/requests/${requestId}/remove`));
+  await dataOf(host.post(`${community.path}/members/${hidden.id}/remove`));
 });

@@ -2,6 +2,7 @@ import { transact, type Context } from '../../shared/context';
 import { conflict, missing } from '../../shared/refusal';
 import { deliverApproved } from '../chat/approved.service';
 import { notify, type NoticeKind } from '../notices/notify';
+import { announceApprovedText } from '../plans/announce-plan';
 import { SCREENED, type TextTarget } from './screened-fields';
 import {
   closeHeldText,
@@ -29,6 +30,8 @@ export function decideHeldText(ctx: Context, id: string, approve: boolean): Prom
       await writeField(ctx.db, target, held.field, held.text);
       await moveModeration(ctx.db, target, ['flagged']);
       if (target.type === 'message') await deliverApproved(ctx, target.id);
+      if (target.type === 'plan')
+        await announceApprovedText(ctx, { id: target.id, host_id: held.author_id }, held.field);
       return;
     }
     await notify(ctx, {

@@ -38,7 +38,7 @@ export async function screenTexts<Values extends object>(
     await writeField(ctx.db, target, field, standIn);
   }
 
-  if (anyHeld || known.length > 0) await moveModeration(ctx.db, target, ['ok', 'flagged']);
+  await moveModeration(ctx.db, target, anyHeld ? ['ok', 'flagged'] : ['flagged']);
   return storable as Values;
 }
 

@@ -29,6 +29,12 @@ function checkSeen(seen: number | undefined, count: number): void {
   throw conflict('changed', 'More has come in since you opened this. Read it, then decide.');
 }
 
+/** An operator who is the only moderator has nobody else to ask. */
+function checkImpartial(ctx: Context, staffId: string, memberId: string | null): void {
+  if (memberId !== staffId || ctx.settings.staffEmails.length === 1) return;
+  throw conflict('own_account', 'This is about you, so another moderator has to decide it.');
+}
+
 /** Every staff action goes through here: one moderator at a time for `id`, and logged in the same transaction. */
 export function actAsStaff(
   ctx: Context,
@@ -38,7 +44,9 @@ export function actAsStaff(
 ): Promise<void> {
   return transact(ctx, async (ctx) => {
     await lockForStaff(ctx.db, id);
-    await insertLogEntry(ctx.db, { staffId, ...(await act(ctx)) }, ctx.now());
+    const outcome = await act(ctx);
+    checkImpartial(ctx, staffId, outcome.memberId);
+    await insertLogEntry(ctx.db, { staffId, ...outcome }, ctx.now());
   });
 }
 

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 
 import { PAGE_SIZE } from '../../../../contract/limits';
 import type { StaffAction, StaffLogEntry, StaffTargetType } from '../../../../contract/staff';
@@ -62,15 +62,18 @@ export async function insertLogEntry(db: Database, entry: NewLogEntry, now: Date
     .execute();
 }
 
-export async function markUndone(db: Database, action: StaffAction, target: StaffTarget): Promise<void> {
+function entriesOf(action: StaffAction, target: StaffTarget): RawBuilder<boolean> {
   const column = target.type === 'profile' ? 'member_id' : KEY_OF[target.type][0];
-  await db
-    .updateTable('staff_actions')
-    .set({ undone: true })
-    .where(column, '=', target.id)
-    .where('target_type', '=', target.type)
-    .where('action', '=', action)
-    .execute();
+  return sql`${sql.ref(column)} = ${target.id} and target_type = ${target.type} and action = ${action}`;
+}
+
+export async function markUndone(db: Database, action: StaffAction, target: StaffTarget): Promise<void> {
+  await db.updateTable('staff_actions').set({ undone: true }).where(entriesOf(action, target)).execute();
+}
+
+export async function isHiddenByStaff(db: Database, target: StaffTarget): Promise<boolean> {
+  const { rows } = await sql`select from staff_actions where ${entriesOf('hide', target)} and not undone`.execute(db);
+  return rows.length > 0;
 }
 
 export async function findLogEntries(db: Database, beforeSeq?: number): Promise<LogRow[]> {

@@ -4,6 +4,7 @@ import { PAGE_SIZE } from '../../../../contract/limits';
 import type { QueueCounts, WaitingItem } from '../../../../contract/staff';
 import { STAFF_LIMITS, STAFF_QUEUES, type QueueName } from '../../../../contract/staff-limits';
 import type { Database } from '../../database/connection';
+import { isReported } from '../photos/photos.queries';
 import { ticketReplies } from '../support/support.queries';
 
 type Fragment = RawBuilder<unknown>;
@@ -40,9 +41,10 @@ const messagesBefore = sql`(
 const QUEUES: Record<QueueName, Queue> = {
   reports: {
     waiting: sql`select target_id as id, bool_or(urgent) as urgent, min(created_at) as waiting_since,
-        (array_agg(subject_id order by created_at desc))[1] as member_id, target_type, count(*)::int as report_count
+        (array_agg(subject_id order by created_at desc))[1] as member_id, target_type, count(*)::int as report_count,
+        sum(filings)::int as filings
       from reports where status = 'open' group by target_type, target_id`,
-    context: sql`target_type, report_count, ${filedReports} as reports, 'hidden' in (
+    context: sql`target_type, report_count, filings, ${filedReports} as reports, 'hidden' in (
       select moderation from users where id = item.id union all select moderation from messages where id = item.id
       union all select moderation from plans where id = item.id
       union all select moderation from communities where id = item.id) as hidden`,
@@ -123,12 +125,10 @@ export async function countRepliesLocking(db: Database, ticketId: string): Promi
 }
 
 export async function isPhotoInQueue(db: Database, photoId: string): Promise<boolean> {
-  const { rows } = await sql`select from photos photo where id = ${photoId} and (
+  const { rows } = await sql`select from photos where id = ${photoId} and (
     id in (select id from (${QUEUES.photos.waiting}) held)
-    or exists (select from (${QUEUES.selfies.waiting}) selfie where selfie.member_id = photo.user_id
-      and (selfie.id = photo.id or (photo.purpose = 'profile' and photo.moderation <> 'rejected')))
-    or exists (select from reports where status = 'open' and snapshot -> 'photo_ids' @> to_jsonb(photo.id)))`.execute(
-    db,
-  );
+    or exists (select from (${QUEUES.selfies.waiting}) selfie where selfie.member_id = photos.user_id
+      and (selfie.id = photos.id or (photos.purpose = 'profile' and photos.moderation <> 'rejected')))
+    or ${isReported})`.execute(db);
   return rows.length > 0;
 }

@@ -1,7 +1,7 @@
 import { sql, type Insertable } from 'kysely';
 
 import { PAGE_SIZE } from '../../../../contract/limits';
-import type { Ticket, TicketReply, TicketStatus, TicketThread } from '../../../../contract/support';
+import type { NewTicketBody, Ticket, TicketReply, TicketStatus, TicketThread } from '../../../../contract/support';
 import type { Database } from '../../database/connection';
 import type { Tables } from '../../database/tables';
 import type { InstantAndId } from '../../shared/paging';
@@ -16,6 +16,15 @@ export const ticketReplies = sql<TicketReply[]>`(
 
 export function insertTicket(db: Database, ticket: Insertable<Tables['support_tickets']>): Promise<Ticket> {
   return db.insertInto('support_tickets').values(ticket).returning(TICKET_COLUMNS).executeTakeFirstOrThrow();
+}
+
+export function findOpenTwin(
+  db: Database,
+  user_id: string,
+  { subject, body }: NewTicketBody,
+): Promise<Ticket | undefined> {
+  const tickets = db.selectFrom('support_tickets').select(TICKET_COLUMNS);
+  return tickets.where((where) => where.and({ user_id, subject, body, status: 'open' })).executeTakeFirst();
 }
 
 export function findOwnTickets(db: Database, userId: string, after?: InstantAndId): Promise<Ticket[]> {

@@ -3,13 +3,26 @@ import type { NewTicketBody, Ticket, TicketThread } from '../../../../contract/s
 import { transact, type Context } from '../../shared/context';
 import { instantAndId, pageOf, readCursor, type Listing } from '../../shared/paging';
 import { missing } from '../../shared/refusal';
+import { lockAccount } from '../account/account.queries';
 import { notify, type NoticeKind } from '../notices/notify';
-import { findOwnThread, findOwnTickets, insertReply, insertTicket, setTicketStatus } from './support.queries';
+import {
+  findOpenTwin,
+  findOwnThread,
+  findOwnTickets,
+  insertReply,
+  insertTicket,
+  setTicketStatus,
+} from './support.queries';
 
 const ANSWERED: NoticeKind = { name: 'ticket_answered', topic: 'account', mailSubject: 'Support has answered you' };
 
+/** The same words sent again after a time-out give the ticket that is already waiting. */
 export function openTicket(ctx: Context, userId: string, ticket: NewTicketBody): Promise<Ticket> {
-  return insertTicket(ctx.db, { ...ticket, user_id: userId, created_at: ctx.now(), updated_at: ctx.now() });
+  return transact(ctx, async (ctx) => {
+    await lockAccount(ctx.db, userId);
+    const twin = await findOpenTwin(ctx.db, userId, ticket);
+    return twin ?? insertTicket(ctx.db, { ...ticket, user_id: userId, created_at: ctx.now(), updated_at: ctx.now() });
+  });
 }
 
 export async function listOwnTickets(ctx: Context, userId: string, cursor?: string): Promise<Listing<Ticket>> {
@@ -27,6 +40,9 @@ export async function showOwnTicket(ctx: Context, userId: string, ticketId: stri
 export function followUpTicket(ctx: Context, userId: string, ticketId: string, body: string): Promise<TicketThread> {
   return transact(ctx, async (ctx) => {
     if ((await setTicketStatus(ctx.db, ticketId, 'open', ctx.now())) !== userId) throw missing('ticket');
+    const thread = await showOwnTicket(ctx, userId, ticketId);
+    const last = thread.replies.at(-1);
+    if (last?.body === body && !last.from_staff) return thread;
     await insertReply(ctx.db, {
       ticket_id: ticketId,
       author_id: userId,

@@ -39,3 +39,12 @@ test('an unfinished profile can write, up to the daily limit', async () => {
   for (let sent = 0; sent < TICKET_LIMITS.ticketsPerDay; sent++) await dataOf(member.post('/support/tickets', TICKET));
   expect((await member.post('/support/tickets', TICKET)).status).toBe(429);
 });
+
+test('a ticket or a reply that is sent again after a time-out is stored once', async () => {
+  const member = await signUp(server);
+  const twice = (path, body) => Promise.all([dataOf(member.post(path, body)), dataOf(member.post(path, body))]);
+  const [{ id }] = await twice('/support/tickets', TICKET);
+  await twice(`/support/tickets/${id}/replies`, { body: 'It happened again.' });
+  expect(await dataOf(member.get('/support/tickets'))).toHaveLength(1);
+  expect((await dataOf(member.get(`/support/tickets/${id}`))).replies).toHaveLength(1);
+});

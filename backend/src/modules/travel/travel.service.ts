@@ -21,9 +21,11 @@ export async function planTrip(ctx: Context, viewer: Viewer, { city_id, from, to
   const city = knownPlace(ctx, city_id, 'city_id');
   if (city_id === (await findOwnProfile(ctx.db, viewer.id)).city_id)
     throw invalid('city_id', 'That is your own city. Choose another.');
-  const span = spanOfTrip(from, to, { home: viewer.timezone!, there: city.timezone }, ctx.now());
+  const earlier = await findTrip(ctx.db, viewer.id, ctx.now());
+  const sameCity = earlier?.city_id === city_id ? earlier : undefined;
+  const span = spanOfTrip(from, to, { home: viewer.timezone!, there: city.timezone }, ctx.now(), sameCity?.from_date);
   // A trip moves the point that distances are measured from, as a new location does.
-  await ctx.limiter.spend(LOCATION_CHANGES, viewer.id);
+  if (!sameCity) await ctx.limiter.spend(LOCATION_CHANGES, viewer.id);
   await replaceTrip(ctx.db, {
     user_id: viewer.id,
     city_id,

@@ -113,3 +113,14 @@ test('a neighbour who looks far enough to reach the trip sees no tag', async () 
   const people = await dataOf(neighbour.get('/discover/people?band=25'));
   expect(people.find(({ id }) => id === traveller.id)).toMatchObject({ visiting: false });
 });
+
+test('a trip that is under way can be extended and viewed again, but not moved', async () => {
+  server.setClock('2027-05-01T12:00Z');
+  const traveller = await newMember(server);
+  await dataOf(traveller.put('/me/travel', TOKYO_IN_MAY));
+  server.setClock('2027-05-12T12:00Z');
+  await dataOf(traveller.patch('/me/travel', { viewing: false }));
+  const longer = { ...TOKYO_IN_MAY, to: '2027-05-20' };
+  expect(await dataOf(traveller.put('/me/travel', longer))).toMatchObject({ to: '2027-05-20', viewing: true });
+  expect((await traveller.put('/me/travel', { ...longer, city_id: CITY.porto })).status).toBe(422);
+});

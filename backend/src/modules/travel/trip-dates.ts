@@ -10,13 +10,19 @@ export interface TripSpan {
   visiting_from: Date;
 }
 
-/** Both dates count, so a trip from the 1st to the 30th is 30 days long. */
-export function spanOfTrip(from: string, to: string, zones: { home: string; there: string }, now: Date): TripSpan {
+/** Both dates count, so a trip from the 1st to the 30th is 30 days long. One that is under way keeps its first date. */
+export function spanOfTrip(
+  from: string,
+  to: string,
+  zones: { home: string; there: string },
+  now: Date,
+  underWaySince?: string,
+): TripSpan {
   const todays = Object.values(zones)
     .map((zone) => DateTime.fromJSDate(now, { zone }).toISODate()!)
     .sort();
   const latestStart = DateTime.fromISO(todays[1]).plus({ months: TRIP_LIMITS.monthsAhead }).toISODate()!;
-  if (from < todays[0]) throw invalid('from', "A trip can't start in the past.");
+  if (from < todays[0] && from !== underWaySince) throw invalid('from', "A trip can't start in the past.");
   if (from > latestStart) throw invalid('from', `A trip must start within the next ${TRIP_LIMITS.monthsAhead} months.`);
   if (to < from) throw invalid('to', "The last day can't be before the first.");
   if (

@@ -15,7 +15,7 @@ const ALL_CALLS: RateRule = {
   most: 3000,
   seconds: MINUTE_SECONDS,
   message: 'Too many requests. Wait a minute and try again.',
-  inMemory: true,
+  batch: 100,
 };
 
 function idsIn(req: Request): Record<string, string> {

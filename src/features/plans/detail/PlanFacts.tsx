@@ -59,6 +59,11 @@ function PlaceFact({ plan }: { plan: PlanDetail }): ReactElement {
 export function PlanFacts({ plan }: { plan: PlanDetail }): ReactElement {
   const t = useStrings(planStrings);
   const phase = phaseOf(plan);
+  // For a guest, a true count of taken spots could give away that someone in a block with them is going.
+  const headcount =
+    plan.requests || plan.kind === 'one_to_one'
+      ? t('detail.taken', { taken: plan.spots - plan.spots_left, count: plan.spots })
+      : t('detail.guests', { count: plan.attendees.length });
   return (
     <Card style={styles.facts}>
       <Fact icon="calendar-outline" title={fullDay(plan)} lines={[timeRange(plan)]} />
@@ -66,7 +71,7 @@ export function PlanFacts({ plan }: { plan: PlanDetail }): ReactElement {
       <Fact
         icon="people-outline"
         title={phase === 'open' ? t('spotsLeft', { count: plan.spots_left }) : t(`phases.${phase}`)}
-        lines={[t('detail.taken', { taken: plan.spots - plan.spots_left, count: plan.spots })]}
+        lines={[headcount]}
       />
     </Card>
   );

@@ -13,6 +13,10 @@ import { PersonRow } from './PersonRow';
 export function PlanPeople({ plan }: { plan: PlanDetail }): ReactElement {
   const t = useStrings(planStrings);
 
+  // The host's list also has the guests who are under review, so that they can be removed.
+  const guests =
+    plan.requests?.filter(({ status }) => status === 'confirmed').map(({ member }) => member) ?? plan.attendees;
+
   function removeButton(guest: MemberCard): ReactNode {
     const request = plan.requests?.find(({ member }) => member.id === guest.id);
     if (!request || isOver(phaseOf(plan))) return null;
@@ -24,9 +28,9 @@ export function PlanPeople({ plan }: { plan: PlanDetail }): ReactElement {
       <RowGroup title={t('detail.host')}>
         <PersonRow member={plan.host} />
       </RowGroup>
-      {plan.attendees.length > 0 && (
+      {guests.length > 0 && (
         <RowGroup title={t('detail.going')}>
-          {plan.attendees.map((guest) => (
+          {guests.map((guest) => (
             <PersonRow key={guest.id} member={guest} trailing={removeButton(guest)} />
           ))}
         </RowGroup>

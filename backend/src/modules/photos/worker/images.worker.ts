@@ -6,6 +6,9 @@ import workerpool from 'workerpool';
 import { explicitnessOf, facesIn } from './models';
 import { renditionsOf, type Renditions } from './re-encode';
 
+// The HEIC decoder prints its complaints, and standard output is for the server's JSON log.
+console.log = console.error;
+
 async function readPhoto(path: string): Promise<Renditions> {
   return renditionsOf(await readFile(path));
 }
