@@ -147,3 +147,24 @@ test('offline, a confirmed plan that was never opened still shows its place', as
   await button(page, /Coffee by the river/).click();
   await expect(page.getByText(VENUE)).toBeVisible();
 });
+
+test('Discover narrows plans by distance and intent', async ({ server, openAs }) => {
+  const [friendly, dating] = [
+    await newMember(server, { intent: 'friends' }),
+    await newMember(server, { intent: 'dating' }),
+  ];
+  const [coast] = await dataOf(friendly.get('/places?q=Oeiras, Portugal'));
+  await newPlan(friendly, { title: 'Walk in town' });
+  await newPlan(friendly, { title: 'Walk by the sea', place_id: coast.id });
+  await newPlan(dating, { title: 'Walk for two' });
+  const page = await openAs(await newMember(server), '/app/discover');
+  const plans = page.getByText(/^Walk /);
+  await expect(plans).toHaveCount(3);
+
+  await page.getByRole('button', { name: /^Distance/ }).click();
+  await page.getByText('Up to about 10 km').click();
+  await expect(plans).toHaveCount(2);
+  await page.getByRole('button', { name: /^Intent/ }).click();
+  await page.getByText('Dating', { exact: true }).click();
+  await expect(plans).toHaveText(['Walk for two']);
+});

@@ -97,3 +97,27 @@ test('someone who sends a threat and then blocks its reader can still be reporte
   expect(report).toMatchObject({ urgent: true, note: 'He threatened me.' });
   expect(JSON.stringify(report.snapshot)).toContain('You will regret this');
 });
+
+test('a block takes what was saved for offline reading off the device', async ({ server, openAs }) => {
+  const [ana, ben] = await members(server, 'Anastasia', 'Ben');
+  await connectMembers(ana, ben);
+  const page = await openAs(ben, '/app/chats');
+  await text(page, 'Anastasia').click();
+  await press(page, 'Back');
+  await page.getByRole('tab', { name: 'Me' }).click();
+  const saved = () => page.evaluate(() => localStorage['local-plans.queries']);
+  await expect.poll(saved).toContain('Anastasia');
+  await dataOf(ana.post('/blocks', { user_id: ben.id }));
+  await expect.poll(saved).not.toContain('Anastasia');
+});
+
+test('an outsider blocks a community through its owner', async ({ server, openAs }) => {
+  const [owner, outsider] = await members(server, 'Ana', 'Ben');
+  const { path, name } = await newCommunity(owner);
+  const page = await openAs(outsider, `/app${path}`);
+  await press(page, 'Report or block');
+  await press(page, 'Block this community’s owner');
+  await press(page, 'Block');
+  await expect(text(page, name)).toHaveCount(0);
+  expect(await dataOf(outsider.get('/blocks'))).toMatchObject([{ id: owner.id }]);
+});

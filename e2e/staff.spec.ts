@@ -18,7 +18,8 @@ test('a report leads to a suspension and a hide, and the log undoes both', async
     reason: 'threat',
     note: 'It scared me',
   });
-  const page = await openAs(await moderator(server), '/app/staff');
+  const page = await openAs(await moderator(server));
+  await button(page, 'Open the staff console instead').click();
   await expect(page.getByText('It scared me')).toBeVisible();
   await button(page, 'Suspend').click();
   await page.getByLabel('Reason').fill('Threats');

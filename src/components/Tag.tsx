@@ -26,7 +26,7 @@ export function Tag({ label, tone = 'neutral', icon }: Props): ReactElement {
   return (
     <View style={[styles.tag, { backgroundColor: fill }]}>
       {icon && <Icon name={icon} size={14} color={ink} />}
-      <Text variant="captionBold" color={ink}>
+      <Text variant="captionBold" color={ink} style={styles.label}>
         {label}
       </Text>
     </View>
@@ -55,11 +55,13 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     alignSelf: 'flex-start',
+    maxWidth: '100%',
     gap: space.xs,
     paddingHorizontal: 10,
     paddingVertical: 3,
     borderRadius: radius.round,
   },
+  label: { flexShrink: 1 },
   note: { flexDirection: 'row', gap: space.sm, padding: space.md, borderRadius: radius.field },
   sentence: { flex: 1 },
 });

@@ -1,6 +1,7 @@
 import type { AssistantAnswer, AssistantDraft } from '@contract/assistant';
 import { ASSISTANT_LIMITS, DRAFT_KINDS, type DraftKind } from '@contract/assistant-limits';
 import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -130,6 +131,7 @@ export function Assistant({ only, chatId, onUse, onAnswered, onEdited }: Props):
                 {t('help')}
               </Text>
               <Text selectable>{answer.text}</Text>
+              <Button label={t('support')} onPress={() => router.push('/support')} />
             </Card>
           )}
         </View>
@@ -140,5 +142,5 @@ export function Assistant({ only, chatId, onUse, onAnswered, onEdited }: Props):
 
 const styles = StyleSheet.create({
   stack: { gap: space.md },
-  help: { backgroundColor: colors.warningSoft },
+  help: { gap: space.sm, backgroundColor: colors.warningSoft },
 });

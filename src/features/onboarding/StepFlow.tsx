@@ -65,7 +65,7 @@ export function StepFlow({ me, startAt, onDone }: Props): ReactElement {
   // The key starts each step scrolled to its top.
   return (
     <Screen key={name} header="none" footer={footer}>
-      <StepHeader at={at} email={me.email} onBack={() => setAt(at - 1)} />
+      <StepHeader at={at} me={me} onBack={() => setAt(at - 1)} />
       {name === 'name' && <NameFields editor={editor} />}
       {name === 'birth' && <BirthFields editor={editor} />}
       {name === 'signs' && <YourSigns editor={editor} />}

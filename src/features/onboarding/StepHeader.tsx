@@ -1,3 +1,4 @@
+import type { OwnProfile } from '@contract/profiles';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -17,11 +18,11 @@ import { ONBOARDING_STEPS } from './steps';
 
 interface Props {
   at: number;
-  email: string;
+  me: Pick<OwnProfile, 'email' | 'is_staff'>;
   onBack: () => void;
 }
 
-export function StepHeader({ at, email, onBack }: Props): ReactElement {
+export function StepHeader({ at, me: { email, is_staff }, onBack }: Props): ReactElement {
   const t = useStrings(onboardingStrings);
   const common = useStrings(commonStrings);
   const { name } = ONBOARDING_STEPS[at];
@@ -60,6 +61,9 @@ export function StepHeader({ at, email, onBack }: Props): ReactElement {
       </View>
       <Text variant="title">{t(`${name}.title`)}</Text>
       <Text color="secondary">{t(`${name}.lead`)}</Text>
+      {is_staff && at === 0 && (
+        <Button variant="secondary" label={t('staffConsole')} onPress={() => router.push('/staff')} />
+      )}
     </View>
   );
 }

@@ -32,7 +32,9 @@ export const QUEUE_KINDS: { [Name in QueueName]: QueueKind<QueueItems[Name]> } =
   texts: {
     Body: HeldTextBody,
     heading: (item) =>
-      t('texts.heading', { target: t(`targets.${item.target_type}`), field: item.field.replaceAll('_', ' ') }),
+      item.target_type === 'message'
+        ? t('targets.message')
+        : t('texts.heading', { target: t(`targets.${item.target_type}`), field: item.field.replaceAll('_', ' ') }),
     preview: (item) => item.text,
     verdicts: ['reject', 'approve'],
   },

@@ -31,6 +31,7 @@ export const assistantStrings = defineStrings('assistant', {
   backAtMidnight: 'You get {{count}} new drafts at midnight.',
   offline: 'The assistant needs a connection.',
   help: 'Help is available',
+  support: 'Report someone or write to us',
   replace: {
     title: 'Replace what you typed?',
     message: 'The draft takes the place of your title and description.',

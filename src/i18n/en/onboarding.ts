@@ -1,6 +1,7 @@
 import { defineStrings } from '..';
 
 export const onboardingStrings = defineStrings('onboarding', {
+  staffConsole: 'Open the staff console instead',
   progress: 'Step {{step}} of {{steps}}',
   continue: 'Continue',
   finish: 'Finish',

@@ -13,6 +13,7 @@ import { staffLogScript } from './095-staff-log';
 import { todayScript } from './110-today';
 import { travelTogetherScript } from './120-travel-together';
 import { lastingEvidenceScript } from './130-lasting-evidence';
+import { urgentTicketsScript } from './140-urgent-tickets';
 
 /** Run in the order of their names. A released script is never edited: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -31,4 +32,5 @@ export const MIGRATIONS: Record<string, string> = {
   '110-today': todayScript,
   '120-travel-together': travelTogetherScript,
   '130-lasting-evidence': lastingEvidenceScript,
+  '140-urgent-tickets': urgentTicketsScript,
 };

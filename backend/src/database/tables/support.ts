@@ -10,6 +10,7 @@ export interface SupportTables {
     subject: string;
     body: string;
     status: Generated<TicketStatus>;
+    urgent: Generated<boolean>;
     created_at: DefaultedInstant;
     updated_at: DefaultedInstant;
   };

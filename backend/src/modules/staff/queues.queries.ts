@@ -66,7 +66,7 @@ const QUEUES: Record<QueueName, Queue> = {
       and moderation <> 'rejected' order by position)) as profile_photo_ids`,
   },
   tickets: {
-    waiting: sql`select id, false as urgent, updated_at as waiting_since, user_id as member_id, subject, body
+    waiting: sql`select id, urgent, updated_at as waiting_since, user_id as member_id, subject, body
       from support_tickets where status = 'open'`,
     context: sql`subject, body, (select ${ticketReplies} from support_tickets where id = item.id) as replies`,
   },

@@ -61,6 +61,10 @@ export async function setTicketStatus(
   return ticket?.user_id;
 }
 
+export async function markUrgent(db: Database, ticketId: string): Promise<void> {
+  await db.updateTable('support_tickets').set({ urgent: true }).where('id', '=', ticketId).execute();
+}
+
 export async function insertReply(db: Database, reply: Insertable<Tables['ticket_replies']>): Promise<void> {
   await db.insertInto('ticket_replies').values(reply).execute();
 }

@@ -1,27 +1,38 @@
 import { PAGE_SIZE } from '../../../../contract/limits';
 import type { NewTicketBody, Ticket, TicketThread } from '../../../../contract/support';
+import { helpFor } from '../../astrology/drafts/danger';
 import { transact, type Context } from '../../shared/context';
 import { instantAndId, pageOf, readCursor, type Listing } from '../../shared/paging';
 import { missing } from '../../shared/refusal';
 import { lockAccount } from '../account/account.queries';
 import { notify, type NoticeKind } from '../notices/notify';
+import { findingsIn } from '../screening/rules/score';
 import {
   findOpenTwin,
   findOwnThread,
   findOwnTickets,
   insertReply,
   insertTicket,
+  markUrgent,
   setTicketStatus,
 } from './support.queries';
 
 const ANSWERED: NoticeKind = { name: 'ticket_answered', topic: 'account', mailSubject: 'Support has answered you' };
+
+/** A ticket is never held. Its words only move it up the queue. */
+function soundsUrgent(text: string): boolean {
+  return !!helpFor(text) || !!findingsIn(text)?.urgent;
+}
 
 /** The same words sent again after a time-out give the ticket that is already waiting. */
 export function openTicket(ctx: Context, userId: string, ticket: NewTicketBody): Promise<Ticket> {
   return transact(ctx, async (ctx) => {
     await lockAccount(ctx.db, userId);
     const twin = await findOpenTwin(ctx.db, userId, ticket);
-    return twin ?? insertTicket(ctx.db, { ...ticket, user_id: userId, created_at: ctx.now(), updated_at: ctx.now() });
+    const urgent = soundsUrgent(`${ticket.subject}. ${ticket.body}`);
+    return (
+      twin ?? insertTicket(ctx.db, { ...ticket, urgent, user_id: userId, created_at: ctx.now(), updated_at: ctx.now() })
+    );
   });
 }
 
@@ -43,6 +54,7 @@ export function followUpTicket(ctx: Context, userId: string, ticketId: string, b
     const thread = await showOwnTicket(ctx, userId, ticketId);
     const last = thread.replies.at(-1);
     if (last?.body === body && !last.from_staff) return thread;
+    if (soundsUrgent(body)) await markUrgent(ctx.db, ticketId);
     await insertReply(ctx.db, {
       ticket_id: ticketId,
       author_id: userId,

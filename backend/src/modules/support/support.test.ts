@@ -48,3 +48,16 @@ test('a ticket or a reply that is sent again after a time-out is stored once', a
   expect(await dataOf(member.get('/support/tickets'))).toHaveLength(1);
   expect((await dataOf(member.get(`/support/tickets/${id}`))).replies).toHaveLength(1);
 });
+
+test('a ticket that speaks of danger, at first or later, goes to the top of the queue', async () => {
+  const [member, staff] = [await signUp(server), await signUp(server, { email: 'staff@example.com' })];
+  const open = (subject, body) => dataOf(member.post('/support/tickets', { subject, body }));
+  const urgency = async (...tickets) => {
+    const queue = await dataOf(staff.get('/staff/tickets'));
+    return tickets.map(({ id }) => queue.find((item) => item.id === id).urgent);
+  };
+  const [plain, scared] = [await open('Age', 'My age is wrong.'), await open('Help', 'My date followed me home.')];
+  expect(await urgency(plain, scared)).toEqual([false, true]);
+  await dataOf(member.post(`/support/tickets/${plain.id}/replies`, { body: "Also, I don't feel safe." }));
+  expect(await urgency(plain)).toEqual([true]);
+});
