@@ -15,6 +15,10 @@ export interface DraftedPlan {
   title: string;
   category: Category;
   kind: 'one_to_one' | 'group';
+  /** For a group, when the prompt gives a number. */
+  spots?: number;
+  /** False when the day and time are only the assistant's own idea. */
+  time_asked: boolean;
   /** `YYYY-MM-DDTHH:mm`, on the member's own clocks. */
   starts_local: string;
   minutes: number;

@@ -83,6 +83,8 @@ export interface ChatSummary {
   photo_url: string | null;
   /** A plan chat's category. */
   category: PlanSummary['category'] | null;
+  /** True for the chat of a cancelled plan. */
+  cancelled: boolean;
   /** The other person in a direct chat. */
   member: ChatMember | null;
   last_message: MessagePreview | null;
@@ -99,6 +101,8 @@ export interface ChatDetail extends ChatSummary {
   read_seq: number;
   /** False in a direct chat whose other member has gone. */
   can_send: boolean;
+  /** For a host: their guest replaced another, and can't read what came before. */
+  guest_joined_late: boolean;
 }
 
 /** From `GET /conversations/unread` and `POST /conversations/:id/read`: messages in all chats, for the tab's badge. */

@@ -15,6 +15,11 @@ export const discoverQuery = pageQuery.extend({
   /** Keeps everything up to and including this band. */
   band: band.optional(),
   category: oneOf(CATEGORIES, 'The category').optional(),
-  intent: oneOf(INTENTS, 'The intent').optional(),
+  /** One, or several with commas between. */
+  intent: z
+    .string('The intent must be text.')
+    .transform((list) => list.split(','))
+    .pipe(z.array(oneOf(INTENTS, 'The intent')))
+    .optional(),
 });
 export type DiscoverQuery = z.output<typeof discoverQuery>;

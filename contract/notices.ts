@@ -24,7 +24,14 @@ export interface UnreadNotices {
   unread: number;
 }
 
-export const readThroughBody = z.object({ through: idField('The notice').optional() });
+export const readThroughBody = z.object({
+  through: idField('The notice').optional(),
+  link: z
+    .string('The link must be text.')
+    .regex(/^[\w/-]{1,100}$/, 'The link is not that of a notice.')
+    .optional(),
+});
+export type ReadThroughBody = z.output<typeof readThroughBody>;
 
 export const SWITCH_NAMES = [...SWITCHED_TOPICS, 'email'] as const;
 export type NoticeSwitch = SwitchedTopic | 'email';

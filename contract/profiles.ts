@@ -83,6 +83,8 @@ export interface MemberProfile extends MemberCard, CommonGround {
   age: number;
   sun_sign: Sign;
   city: string;
+  /** On a trip to where the viewer is looking from. */
+  visiting: boolean;
   intent: Intent;
   interests: Interest[];
   prompt_id: number;

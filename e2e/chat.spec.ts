@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 
-import { dataOf, expect, newMember, newPlan, readingOf, test } from './support';
+import { confirmGuest, dataOf, expect, newMember, newPlan, readingOf, test } from './support';
 import { button, composer, expectBubbles, planChat, say, storedBodies, write } from './support/chat';
 
 test('check 3: a waiting guest has no chat, even by its link, until the host confirms', async ({ server, openAs }) => {
@@ -142,4 +142,31 @@ test('the chat links to the reading, whose opener goes into the composer, unsent
 
   await button(page, 'Send').click();
   await expect.poll(() => storedBodies(host, chatId)).toEqual([line]);
+});
+
+test('a host is told what a replacement guest cannot read, and a guest that the plan is off', async ({
+  server,
+  openAs,
+}) => {
+  const { host, chatId, path, plan, requestId } = await planChat(server);
+  await say(host, chatId, 'Meet at the north door');
+  await dataOf(host.post(`/requests/${requestId}/remove`));
+  const replacement = await newMember(server);
+  await confirmGuest(host, replacement, plan.id);
+  await expect((await openAs(host, path)).getByText(/^Your guest sees only/)).toBeVisible();
+
+  await dataOf(host.post(`/plans/${plan.id}/cancel`));
+  const page = await openAs(replacement, '/app/chats');
+  await button(page, /^Coffee by the river, Cancelled/).click();
+  await expect(page.getByText('This plan was cancelled.')).toBeVisible();
+  await expect(page.getByText(/^Your guest sees only/)).toHaveCount(0);
+});
+
+test("another member's message can be copied", async ({ server, openAs }) => {
+  const { host, guest, chatId, path } = await planChat(server);
+  await say(host, chatId, 'Rua das Flores 12');
+  const page = await openAs(guest, path, { permissions: ['clipboard-read', 'clipboard-write'] });
+  await page.getByText('Rua das Flores 12').click({ delay: 700 });
+  await button(page, 'Copy').click();
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('Rua das Flores 12');
 });

@@ -33,8 +33,19 @@ test('Settings keeps the switches, and signs out', async ({ server, openAs }) =>
   await expect.poll(() => dataOf(member.get('/me/notifications'))).toMatchObject({ email: false, plans: true });
 
   await page.goBack();
-  await button(page, 'Sign out').click();
+  await button(page, /^Sign out/).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await expect(page).toHaveURL(/welcome/);
   await expect.poll(async () => (await member.get('/me')).status).toBe(401);
+});
+
+test('a notice that comes in opens its subject when tapped, and is then read', async ({ server, openAs }) => {
+  const [host, guest] = [await newMember(server), await newMember(server, { display_name: 'Gus' })];
+  const plan = await newPlan(host);
+  const page = await openAs(host, '/app/me');
+  await expect.poll(() => server.ctx.io.sockets.sockets.size).toBe(1);
+  await dataOf(guest.post(`/plans/${plan.id}/requests`));
+  await page.getByText(/^Gus asked to join/).click();
+  await expect(page.getByRole('button', { name: 'Confirm Gus' })).toBeInViewport();
+  await expect.poll(() => dataOf(host.get('/inbox/unread'))).toEqual({ unread: 0 });
 });

@@ -120,3 +120,13 @@ test('a birth date is the same day at UTC−8 and UTC+9', async ({ server, openA
     await expect(page.getByText('23 July 1990')).toBeVisible();
   }
 });
+
+test("the browser's Back on the code step returns to the address", async ({ page }) => {
+  await page.goto('/app');
+  await page.getByRole('button', { name: 'Continue with e-mail' }).click();
+  await page.getByRole('textbox', { name: 'E-mail' }).fill('ana@exmaple.com');
+  await page.getByRole('button', { name: 'Send code' }).click();
+  await expect(page.getByText(/the code is 000000/)).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('textbox', { name: 'E-mail' })).toHaveValue('ana@exmaple.com');
+});

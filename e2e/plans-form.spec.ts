@@ -81,3 +81,36 @@ test('from Los Angeles, a Tokyo plan at 19:00 is stored as 10:00 UTC and shown a
   const [plan] = await dataOf(host.get('/me/plans'));
   expect(new Date(plan.starts_at).toISOString()).toBe(`${day}T10:00:00.000Z`);
 });
+
+test("the browser's Back asks before it throws a form away", async ({ server, openAs }) => {
+  const page = await openAs(await newMember(server), '/app/discover');
+  await page.getByRole('button', { name: 'Create the first plan' }).click();
+  await page.getByLabel('Title').fill('Half an idea');
+  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
+  await page.goBack();
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+  await expect(page.getByLabel('Title')).toHaveValue('Half an idea');
+  await expect(page).toHaveURL(/plans\/new/);
+
+  await page.goBack();
+  await page.getByRole('button', { name: 'Discard', exact: true }).click();
+  await expect(page).toHaveURL(/discover$/);
+  await expect(page.getByLabel('Title')).toHaveCount(0);
+});
+
+test('a draft keeps the day that the host chose, and a far-off plan says when it is listed', async ({
+  server,
+  openAs,
+}) => {
+  const page = await openAs(await newMember(server), '/app/plans/new');
+  const day = hoursAhead(20 * 24).slice(0, 10);
+  await page.getByLabel('Day').fill(day);
+  await expect(page.getByText(/^People nearby see it in Discover from/)).toBeVisible();
+  await page.getByRole('button', { name: 'Draft', exact: true }).click();
+  await page.getByRole('dialog').getByRole('textbox').fill('a swim, need 3 more');
+  await page.getByRole('button', { name: 'Write a draft' }).click();
+  await page.getByRole('button', { name: 'Use', exact: true }).click();
+  await expect(page.getByLabel('Title')).toHaveValue(/swim/i);
+  await expect(page.getByText('3 guests')).toBeVisible();
+  await expect(page.getByLabel('Day')).toHaveValue(day);
+});

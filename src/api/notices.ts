@@ -33,6 +33,10 @@ export function markNoticeRead(id: string): void {
   markRead(`/inbox/${id}/read`);
 }
 
+export function markLinkRead(link: string): void {
+  markRead('/inbox/read', { link });
+}
+
 export function markInboxRead(through: string): void {
   markRead('/inbox/read', { through });
 }

@@ -4,7 +4,7 @@ import type { MemberProfile } from '@contract/profiles';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { api } from './client';
-import { discoverKey, type DiscoverFilters } from './discover';
+import { discoverKey, discoverParams, type DiscoverFilters } from './discover';
 import { queryClient } from './queryClient';
 import { usePages, type PagesQuery } from './usePages';
 
@@ -12,7 +12,12 @@ const personKey = ['person'] as const;
 const connectionsKey = ['connections'] as const;
 
 export function useNearbyPeople(filters: DiscoverFilters): PagesQuery<NearbyPerson> {
-  return usePages({ queryKey: [...discoverKey, 'people'], path: '/discover/people', params: filters, persist: true });
+  return usePages({
+    queryKey: [...discoverKey, 'people'],
+    path: '/discover/people',
+    params: discoverParams(filters),
+    persist: true,
+  });
 }
 
 export function usePerson(id: string): UseQueryResult<MemberProfile> {

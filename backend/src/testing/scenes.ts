@@ -36,7 +36,7 @@ export async function signUp({ url }: { url: string }, given: { email?: string; 
   return new TestMember(url, token, user.id, email, username);
 }
 
-/** A complete member in Lisbon. Takes `email`, `birth_date` and any profile fields. */
+/** A complete member in Lisbon, whose photo has passed screening. Takes `email`, `birth_date` and any profile fields. */
 export async function newMember(server: { url: string }, given: Record<string, unknown> = {}) {
   const { email, birth_date, ...profile } = given as Record<string, string>;
   const member = await signUp(server, { email, birth_date });
@@ -53,6 +53,7 @@ export async function newMember(server: { url: string }, given: Record<string, u
     }),
   );
   await dataOf(member.upload('/photos', await plainPhoto()));
+  await eventually(async () => (await dataOf(member.get('/me'))).photos[0].moderation === 'approved');
   return member;
 }
 

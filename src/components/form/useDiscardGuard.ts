@@ -3,8 +3,10 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 
+import { useSystemBack } from '@/hooks/useSystemBack';
 import { commonStrings } from '@/i18n/en/common';
 
+import { goBack } from '../Header';
 import { askToConfirm } from '../overlay/dialogs';
 
 export function askToDiscard(): Promise<boolean> {
@@ -27,6 +29,9 @@ export function useDiscardGuard(unsaved: boolean): () => void {
     // `dispatch` would name this screen as the source, and an outer stack ignores a source that it doesn't hold.
     if (released.current || (await askToDiscard())) navigation.dispatch({ source: undefined, ...data.action });
   });
+
+  // A phone's Back goes through the guard above by itself. A browser's has to be made to.
+  useSystemBack(unsaved && Platform.OS === 'web', () => goBack());
 
   useEffect(() => {
     if (!unsaved || Platform.OS !== 'web') return;

@@ -7,20 +7,31 @@ import { asFailure } from '@/api/failure';
 import { colors, radius, size, space } from '@/theme';
 
 import { Icon } from '../Icon';
+import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 
 // Clear of the tab bar and of a footer's button.
 const ABOVE_FOOTER = 88;
+const BELOW_HEADER = 56;
 
-const useToast = create<{ shown?: { message: string; failed: boolean } }>(() => ({}));
+const ICONS = { done: 'checkmark-circle', failed: 'alert-circle', news: 'notifications' } as const;
+const SECONDS = { done: 3, failed: 6, news: 4 };
+
+const useToast = create<{ shown?: { message: string; kind: keyof typeof ICONS; onPress?: () => void } }>(() => ({}));
+const hide = (): void => useToast.setState({ shown: undefined });
 
 export function toast(message: string): void {
-  useToast.setState({ shown: { message, failed: false } });
+  useToast.setState({ shown: { message, kind: 'done' } });
+}
+
+/** Something that someone else did. It shows at the top, clear of the newest message and the main button. */
+export function toastNews(message: string, onPress: () => void): void {
+  useToast.setState({ shown: { message, kind: 'news', onPress } });
 }
 
 /** Fits a mutation's `onError`. */
 export function toastFailure(error: unknown): void {
-  useToast.setState({ shown: { message: asFailure(error).message, failed: true } });
+  useToast.setState({ shown: { message: asFailure(error).message, kind: 'failed' } });
 }
 
 export function ToastHost(): ReactElement | null {
@@ -30,25 +41,36 @@ export function ToastHost(): ReactElement | null {
   useEffect(() => {
     if (!shown) return;
     AccessibilityInfo.announceForAccessibility(shown.message);
-    const timer = setTimeout(() => useToast.setState({ shown: undefined }), shown.failed ? 6000 : 3000);
+    const timer = setTimeout(hide, SECONDS[shown.kind] * 1000);
     return () => clearTimeout(timer);
   }, [shown]);
 
   if (!shown) return null;
+  const { message, kind, onPress } = shown;
+  const content = (
+    <View role="alert" style={[styles.toast, kind === 'failed' && styles.failed]}>
+      <Icon name={ICONS[kind]} color="white" />
+      <Text variant="label" color="white" style={styles.message}>
+        {message}
+      </Text>
+    </View>
+  );
+  if (!onPress) return <View style={[styles.layer, { bottom: insets.bottom + ABOVE_FOOTER }]}>{content}</View>;
+
+  function open(): void {
+    hide();
+    onPress?.();
+  }
   return (
-    <View style={[styles.layer, { bottom: insets.bottom + ABOVE_FOOTER }]}>
-      <View role="alert" style={[styles.toast, shown.failed && styles.failed]}>
-        <Icon name={shown.failed ? 'alert-circle' : 'checkmark-circle'} color="white" />
-        <Text variant="label" color="white" style={styles.message}>
-          {shown.message}
-        </Text>
-      </View>
+    <View style={[styles.layer, styles.tappable, { top: insets.top + BELOW_HEADER }]}>
+      <Tappable onPress={open}>{content}</Tappable>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', left: space.gutter, right: space.gutter, alignItems: 'center', pointerEvents: 'none' },
+  tappable: { pointerEvents: 'box-none' },
   toast: {
     maxWidth: size.column,
     flexDirection: 'row',

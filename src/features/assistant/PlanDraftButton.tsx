@@ -10,12 +10,13 @@ import { assistantStrings } from '@/i18n/en/assistant';
 
 import { AssistantSheet } from './AssistantSheet';
 
-const DRAFTED_FIELDS = ['title', 'kind', 'category', 'description', 'day', 'start', 'end'] as const;
+const WHAT = ['title', 'kind', 'category', 'description'] as const;
+const WHEN = ['day', 'start', 'end'] as const;
 
-/** For the plan form. The place, spots and photo stay as the member set them. */
+/** For the plan form. What the member set stays, unless their prompt asks for something else. */
 export function PlanDraftButton({ forTwo }: { forTwo?: boolean }): ReactElement {
   const t = useStrings(assistantStrings);
-  const { getValues, setValue, clearErrors } = useFormContext<PlanDraft>();
+  const { getValues, setValue, clearErrors, formState } = useFormContext<PlanDraft>();
   const [open, setOpen] = useState(false);
 
   async function fillForm(draft: AssistantDraft): Promise<void> {
@@ -28,8 +29,10 @@ export function PlanDraftButton({ forTwo }: { forTwo?: boolean }): ReactElement 
     // One-to-one is only the assistant's default, so it doesn't undo the member's choice of a bigger plan.
     if (typed.kind !== 'one_to_one' && values.category !== 'date') values.kind = typed.kind;
     if (forTwo) values.kind = 'one_to_one';
-    for (const field of DRAFTED_FIELDS) setValue(field, values[field], { shouldDirty: true });
-    clearErrors(DRAFTED_FIELDS);
+    const keepsTime = !draft.plan.time_asked && WHEN.some((field) => typed[field] !== formState.defaultValues?.[field]);
+    const fields = [...WHAT, ...(keepsTime ? [] : WHEN), ...(draft.plan.spots ? (['spots'] as const) : [])];
+    for (const field of fields) setValue(field, values[field], { shouldDirty: true });
+    clearErrors(fields);
     setOpen(false);
   }
 

@@ -53,15 +53,22 @@ export function ConnectSheet({ person, onClose }: { person: MemberProfile; onClo
   const online = useOnline();
   const name = person.display_name;
   const romance = allowsRomance(person.intent, useMe().data?.intent ?? null);
+  const { shared_interests: interests, shared_plans: plans } = person;
   const form = useForm<Draft>({
-    defaultValues: { kind: 'social', context_type: 'message', message: '', interest: '', plan: '' },
+    defaultValues: {
+      kind: 'social',
+      context_type: 'message',
+      message: '',
+      interest: interests.length === 1 ? interests[0] : '',
+      plan: plans.length === 1 ? plans[0].id : '',
+    },
   });
   const { control } = form;
   const context = useWatch({ control, name: 'context_type' });
 
   const shared = {
-    interest: person.shared_interests.map((value) => ({ value, label: labelOf(value) })),
-    plan: person.shared_plans.map(({ id, title }) => ({ value: id, label: title })),
+    interest: interests.map((value) => ({ value, label: labelOf(value) })),
+    plan: plans.map(({ id, title }) => ({ value: id, label: title })),
   };
   const contexts = (['message', 'interest', 'plan'] as const)
     .filter((value) => value === 'message' || shared[value].length > 0)

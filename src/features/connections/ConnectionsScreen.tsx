@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useConnections } from '@/api/people';
+import { useTogether } from '@/api/together';
 import { Card } from '@/components/Card';
 import { Screen } from '@/components/Screen';
 import { Segments } from '@/components/Segments';
@@ -40,6 +41,7 @@ export function ConnectionsScreen(): ReactElement {
   const t = useStrings(connectionStrings);
   const [list, setList] = useState<(typeof LISTS)[number]>('pending');
   const query = useConnections(list);
+  const together = useTogether().data;
   const options = LISTS.map((value) => ({ value, label: t(`lists.${value}.label`) }));
 
   return (
@@ -53,12 +55,16 @@ export function ConnectionsScreen(): ReactElement {
         header={list === 'pending' ? <TogetherRequest /> : undefined}
         renderRow={renderConnection}
         empty={
-          <EmptyState
-            icon="people-outline"
-            title={t(`lists.${list}.title`)}
-            message={t(`lists.${list}.message`)}
-            action={list === 'declined' ? undefined : { label: t('findPeople'), onPress: findPeople }}
-          />
+          list === 'pending' && together?.status === 'requested' ? (
+            <></>
+          ) : (
+            <EmptyState
+              icon="people-outline"
+              title={t(`lists.${list}.title`)}
+              message={t(`lists.${list}.message`)}
+              action={list === 'declined' ? undefined : { label: t('findPeople'), onPress: findPeople }}
+            />
+          )
         }
       />
     </Screen>

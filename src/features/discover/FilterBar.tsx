@@ -26,7 +26,7 @@ interface Props {
   /** A line that says what the list holds. */
   scope: string;
   forPeople?: boolean;
-  /** More chips, after the common ones. */
+  /** More chips, before the common ones. */
   children?: ReactNode;
 }
 
@@ -48,6 +48,7 @@ export function FilterBar({ scope, forPeople, children }: Props): ReactElement {
         {scope}
       </Text>
       <ChipGroup scroll label={t('filters.label')}>
+        {children}
         <FilterChip
           name={t('filters.band.name')}
           icon="navigate-outline"
@@ -74,7 +75,6 @@ export function FilterBar({ scope, forPeople, children }: Props): ReactElement {
           value={filters.intent}
           onChange={(intent) => useDiscoverFilters.setState({ intent })}
         />
-        {children}
       </ChipGroup>
     </View>
   );

@@ -25,7 +25,7 @@ export function NothingNearby({ filters, message, filteredMessage }: Props): Rea
   return (
     <EmptyState
       icon="compass-outline"
-      title={t('empty.title')}
+      title={t(filtered ? 'empty.filteredTitle' : 'empty.title')}
       message={filtered ? filteredMessage : message}
       action={action}
     />

@@ -6,11 +6,13 @@ import { AppState } from 'react-native';
 import { refreshInbox, useNoticeSwitches } from '@/api/notices';
 import { queryClient } from '@/api/queryClient';
 import { useSession } from '@/auth/session';
-import { toast } from '@/components/overlay/Toast';
+import { toastNews } from '@/components/overlay/Toast';
 import { inboxStrings } from '@/i18n/en/inbox';
 import { notifier } from '@/notifications/notifier';
 import { TOPICS } from '@/notifications/topics';
 import { useServerEvent } from '@/realtime/events';
+
+import { useReadOnVisit } from './useReadOnVisit';
 
 function refresh(topics: NoticeTopic[]): void {
   refreshInbox();
@@ -25,6 +27,7 @@ export function NoticeSync(): null {
   const isOn = (topic: NoticeTopic): boolean => topic === 'account' || (switches?.[topic] ?? true);
   const inFront = (): boolean => AppState.currentState === 'active';
 
+  useReadOnVisit();
   useEffect(() => notifier.register((link) => router.push(link)), []);
   useServerEvent('connect', () => refresh(Object.keys(TOPICS) as NoticeTopic[]));
   useServerEvent('photo:reviewed', () => refresh(['account', 'plans', 'communities']));
@@ -32,7 +35,7 @@ export function NoticeSync(): null {
   useServerEvent('notice:new', ({ id, topic, text, link }) => {
     refresh([topic]);
     if (!isOn(topic)) return;
-    if (inFront()) toast(text);
+    if (inFront()) toastNews(text, () => router.navigate(link));
     else void notifier.show({ id, title: inboxStrings.t('appName'), body: text, link });
   });
 

@@ -11,10 +11,12 @@ import { meStrings } from '@/i18n/en/me';
 
 import { ME_MENU } from './menu';
 import { OwnCard } from './OwnCard';
+import { useRowNews } from './useRowNews';
 
 export function MeScreen(): ReactElement {
   const t = useStrings(meStrings);
   const query = useMe();
+  const news = useRowNews();
 
   return (
     <Screen header="tab" title={t('title')}>
@@ -28,7 +30,13 @@ export function MeScreen(): ReactElement {
                 {rows
                   .filter(({ shownTo }) => shownTo?.(me) ?? true)
                   .map(({ label, icon, href }) => (
-                    <Row key={label} title={t(label)} icon={icon} onPress={() => router.push(href)} />
+                    <Row
+                      key={label}
+                      title={t(label)}
+                      subtitle={news[String(href)]}
+                      icon={icon}
+                      onPress={() => router.push(href)}
+                    />
                   ))}
               </RowGroup>
             ))}

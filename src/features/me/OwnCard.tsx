@@ -1,5 +1,6 @@
 import { labelOf } from '@contract/catalog';
 import type { OwnProfile } from '@contract/profiles';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,7 +16,7 @@ export function OwnCard({ me }: { me: OwnProfile }): ReactElement {
   const t = useStrings(meStrings);
   const photo = me.photos.find(({ moderation }) => moderation !== 'rejected');
   return (
-    <Card style={styles.card}>
+    <Card onPress={() => router.push(`/people/${me.id}`)} style={styles.card}>
       <Avatar size={80} member={{ display_name: me.display_name, photo_url: photo?.url ?? null }} />
       <View style={styles.words}>
         <Text variant="header">{t('nameAndAge', { name: me.display_name, age: me.age })}</Text>

@@ -1,6 +1,6 @@
 import type { OwnProfile } from '@contract/profiles';
 import { useEffect, useState, type ReactElement } from 'react';
-import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
 import { Screen } from '@/components/Screen';
@@ -14,6 +14,7 @@ import { SaveBar } from '@/features/profile/SaveBar';
 import { useProfileEditor } from '@/features/profile/useProfileEditor';
 import { BirthFields } from '@/features/signs/BirthFields';
 import { YourSigns } from '@/features/signs/YourSigns';
+import { useSystemBack } from '@/hooks/useSystemBack';
 import { useStrings } from '@/i18n';
 import { onboardingStrings } from '@/i18n/en/onboarding';
 
@@ -29,8 +30,9 @@ interface Props {
 export function StepFlow({ me, startAt, onDone }: Props): ReactElement {
   const t = useStrings(onboardingStrings);
   const editor = useProfileEditor(me);
-  const release = useDiscardGuard(editor.unsaved.length > 0);
   const [at, setAt] = useState(startAt);
+  useSystemBack(at > 0, () => setAt(at - 1));
+  const release = useDiscardGuard(editor.unsaved.length > 0);
   const [photoDemanded, setPhotoDemanded] = useState(false);
   const { name, fields } = ONBOARDING_STEPS[at];
   const isLast = at === ONBOARDING_STEPS.length - 1;
@@ -38,15 +40,6 @@ export function StepFlow({ me, startAt, onDone }: Props): ReactElement {
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(t(`${name}.title`));
   }, [name, t]);
-
-  useEffect(() => {
-    if (Platform.OS !== 'android' || at === 0) return;
-    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-      setAt(at - 1);
-      return true;
-    });
-    return () => listener.remove();
-  }, [at]);
 
   async function advance(): Promise<void> {
     setPhotoDemanded(isLast);

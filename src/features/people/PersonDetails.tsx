@@ -36,10 +36,14 @@ export function PersonDetails({ person, own }: { person: MemberProfile; own: boo
           </Text>
           <MemberMarks member={person} />
         </View>
+        <Text selectable color="secondary">
+          @{person.username}
+        </Text>
         <View style={styles.line}>
           <Tag tone="accent" icon="sunny" label={labelOf(person.sun_sign)} />
           <Tag icon="people" label={discoverText(`filters.intent.${person.intent}`)} />
           <Tag icon="location" label={person.city} />
+          {person.visiting && <Tag tone="accent" icon="airplane" label={t('visiting')} />}
         </View>
       </View>
       {connection && connection.status !== 'withdrawn' && (

@@ -16,7 +16,7 @@ import { space } from '@/theme';
 import { MemberMarks } from './MemberMarks';
 import { fullDay, nearDay, startTime } from './plan-times';
 import { PlanTile } from './PlanTile';
-import { isGoing, isOver, phaseOf, useStanding, type Standing } from './standing';
+import { isGoing, isOver, phaseOf, useRoomLabel, useStanding, type Standing } from './standing';
 
 export type ListedPlan = PlanSummary & Partial<OwnPlan>;
 
@@ -27,6 +27,7 @@ export function PlanCard({ plan, withDay }: { plan: ListedPlan; withDay?: boolea
   const t = useStrings(planStrings);
   const phase = phaseOf(plan);
   const standing = useStanding(plan);
+  const room = useRoomLabel(plan);
   const live = !isOver(phase);
   const attending = live && isGoing(standing);
 
@@ -63,7 +64,7 @@ export function PlanCard({ plan, withDay }: { plan: ListedPlan; withDay?: boolea
         </View>
         <View style={styles.line}>
           <Text variant="captionBold" color={phase === 'cancelled' ? 'danger' : 'secondary'}>
-            {phase === 'open' ? t('spotsLeft', { count: plan.spots_left }) : t(`phases.${phase}`)}
+            {room}
           </Text>
           {live && plan.waiting_count ? (
             <Tag tone="warning" label={t('waiting', { count: plan.waiting_count })} />

@@ -1,3 +1,4 @@
+import { DISCOVER_LIMITS } from '@contract/limits';
 import type { PlanSummary } from '@contract/plans';
 import dayjs from 'dayjs';
 
@@ -34,4 +35,10 @@ export function timeRange(plan: Timed): string {
   const [start, end] = [plan.starts_at, plan.ends_at].map((instant) => written('time', instant, plan.timezone));
   const sameDay = startDay(plan) === dayPart(wallClock(plan.ends_at, plan.timezone));
   return zoned(t(sameDay ? 'time.range' : 'time.overnight', { start, end }), plan);
+}
+
+/** For a plan that is too far ahead to be listed yet, which its host might otherwise think was lost. */
+export function discoverDelay(start: dayjs.ConfigType): string | undefined {
+  const listedFrom = dayjs(start).subtract(DISCOVER_LIMITS.days, 'day');
+  return listedFrom.isAfter(dayjs(), 'day') ? t('listedFrom', { date: listedFrom.format('D MMMM') }) : undefined;
 }

@@ -2,6 +2,7 @@ import type { PlanStatus, PlanSummary, RequestStatus } from '@contract/plans';
 import dayjs from 'dayjs';
 
 import { useSession } from '@/auth/session';
+import { planStrings } from '@/i18n/en/plans';
 
 export type Phase = PlanStatus | 'started';
 
@@ -22,4 +23,13 @@ export const isGoing = (standing: Standing): boolean => standing === 'host' || s
 export function useStanding(plan: PlanSummary): Standing {
   const hosting = useSession((session) => session.userId === plan.host.id);
   return hosting ? 'host' : (plan.my_request?.status ?? 'visitor');
+}
+
+/** In a few words, whether there is room, or for a plan for two whose turn it is. */
+export function useRoomLabel(plan: PlanSummary): string {
+  const { t } = planStrings;
+  const [phase, standing] = [phaseOf(plan), useStanding(plan)];
+  if (phase === 'open' && plan.for_two) return t(standing === 'host' ? 'proposal.host' : 'proposal.partner');
+  if (phase === 'full' && plan.for_two) return t('proposal.accepted');
+  return phase === 'open' ? t('spotsLeft', { count: plan.spots_left }) : t(`phases.${phase}`);
 }

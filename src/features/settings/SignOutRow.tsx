@@ -14,5 +14,7 @@ export function SignOutRow(): ReactElement {
     const question = { title: t('signOut.title'), message: t('signOut.message', { email }) };
     if (await askToConfirm({ ...question, confirmLabel: t('signOut.label'), danger: true })) await signOutHere();
   }
-  return <Row danger title={t('signOut.label')} icon="log-out-outline" trailing={null} onPress={confirm} />;
+  return (
+    <Row danger title={t('signOut.label')} subtitle={email} icon="log-out-outline" trailing={null} onPress={confirm} />
+  );
 }

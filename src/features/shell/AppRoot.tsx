@@ -9,6 +9,7 @@ import { queryClient } from '@/api/queryClient';
 import { resumeSession, useSession } from '@/auth/session';
 import { Overlays } from '@/components/overlay/Overlays';
 import { useConnectionWatch } from '@/hooks/useConnectionWatch';
+import '@/hooks/useSystemBack';
 import { useSocketConnection } from '@/realtime/socket';
 import { colors } from '@/theme';
 import { fontFiles } from '@/theme/fontFiles';

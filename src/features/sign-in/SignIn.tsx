@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { goBack } from '@/components/Header';
 import { Screen } from '@/components/Screen';
 import { EmptyState } from '@/components/state/States';
+import { useSystemBack } from '@/hooks/useSystemBack';
 import { useStrings } from '@/i18n';
 import { signInStrings } from '@/i18n/en/sign-in';
 
@@ -30,6 +31,7 @@ const STEPS = { email: EmailStep, code: CodeStep, birth: BirthStep, refused: Ref
 
 export function SignIn(): ReactElement {
   const flow = useSignIn();
+  useSystemBack(flow.step === 'code' || flow.step === 'birth', () => flow.edit({ step: 'email' }));
   const CurrentStep = STEPS[flow.step];
   return <CurrentStep {...flow} />;
 }

@@ -30,7 +30,10 @@ export function TodayScreen(): ReactElement {
 
   async function openInEditor(draft: AssistantDraft): Promise<void> {
     if (draft.kind === 'plan') {
-      return router.push({ pathname: '/plans/new', params: { ...draft.plan, description: draft.text } });
+      return router.push({
+        pathname: '/plans/new',
+        params: { ...draft.plan, time_asked: undefined, description: draft.text },
+      });
     }
     const { data, error } = await chats.refetch();
     if (!data) return toastFailure(error);

@@ -1,5 +1,6 @@
 import type { Together, TogetherMove } from '@contract/together';
 import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -46,6 +47,7 @@ export function TogetherCard({ together }: { together: Together }): ReactElement
   const standing = standingOf(together);
   const { mutate, isPending, variables } = useMutation({
     mutationFn: (move: TogetherMove) => moveTogether(together.id, move),
+    onSuccess: (_, move) => move === 'accept' && router.navigate('/together'),
     onError: toastFailure,
   });
 

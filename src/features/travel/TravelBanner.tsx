@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { setTripView, useTrip } from '@/api/travel';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
-import { toastFailure } from '@/components/overlay/Toast';
+import { toast, toastFailure } from '@/components/overlay/Toast';
 import { Text } from '@/components/Text';
 import { useRefreshOnFocus } from '@/hooks/useRefreshOnFocus';
 import { useStrings } from '@/i18n';
@@ -24,7 +24,11 @@ export function TravelBanner(): ReactElement | null {
   const t = useStrings(travelStrings);
   const trip = useViewedTrip();
   useRefreshOnFocus(useTrip().refetch);
-  const exit = useMutation({ mutationFn: () => setTripView(false), onError: toastFailure });
+  const exit = useMutation({
+    mutationFn: () => setTripView(false),
+    onSuccess: () => toast(t('exited')),
+    onError: toastFailure,
+  });
   if (!trip) return null;
 
   const [from, to] = [trip.from, trip.to].map((date) => dayjs(date).format('D MMM'));

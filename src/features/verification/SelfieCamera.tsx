@@ -12,7 +12,7 @@ import { Text } from '@/components/Text';
 import { useOnline } from '@/hooks/useOnline';
 import { useStrings } from '@/i18n';
 import { verificationStrings } from '@/i18n/en/verification';
-import { colors, radius } from '@/theme';
+import { colors, radius, space } from '@/theme';
 
 const SHOT_TRIES = 10;
 const SHOT_GAP_MS = 200;
@@ -42,18 +42,23 @@ export function SelfieCamera({ onSent }: { onSent: () => void }): ReactElement {
 
   return (
     <>
-      <View style={styles.frame}>
-        <CameraView
-          ref={camera}
-          facing="front"
-          style={styles.camera}
-          onCameraReady={() => setReady(true)}
-          onMountError={() => setBroken(true)}
-        />
+      <View style={styles.stage}>
+        <Text role="heading" variant="title" center>
+          {t('none.title')}
+        </Text>
+        <View style={styles.frame}>
+          <CameraView
+            ref={camera}
+            facing="front"
+            style={styles.camera}
+            onCameraReady={() => setReady(true)}
+            onMountError={() => setBroken(true)}
+          />
+        </View>
+        <Text color="secondary" center>
+          {t('guide')}
+        </Text>
       </View>
-      <Text color="secondary" center>
-        {t('guide')}
-      </Text>
       {!!problem && <Note tone="danger" icon="alert-circle" label={problem} />}
       <Button icon="camera" label={t('shoot')} busy={isPending} disabled={!ready || !online} onPress={mutate} />
     </>
@@ -61,6 +66,7 @@ export function SelfieCamera({ onSent }: { onSent: () => void }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  stage: { flexGrow: 1, justifyContent: 'center', gap: space.xl },
   frame: {
     width: 280,
     height: 280,

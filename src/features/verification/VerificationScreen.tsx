@@ -45,7 +45,8 @@ function Verification({ status }: { status: VerificationStatus }): ReactElement 
       />
     );
   }
-  const action = status === 'none' || status === 'rejected' ? { label: t('start'), onPress: start } : undefined;
+  const action =
+    status === 'verified' ? undefined : { label: t(status === 'pending' ? 'again' : 'start'), onPress: start };
   return (
     <EmptyState icon={ICONS[status]} title={t(`${status}.title`)} message={t(`${status}.message`)} action={action} />
   );

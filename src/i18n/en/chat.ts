@@ -12,6 +12,7 @@ export const chatStrings = defineStrings('chat', {
   held: 'Held for review',
   list: {
     draft: 'Draft',
+    cancelled: 'Cancelled',
     quiet: 'No messages yet',
     unread: '{{count}} unread',
     emptyTitle: 'No chats yet',
@@ -31,6 +32,8 @@ export const chatStrings = defineStrings('chat', {
     action: 'See your chats',
   },
   closed: 'This member is no longer available, so you can’t write to them.',
+  planCancelled: 'This plan was cancelled.',
+  lateGuest: 'Your guest sees only what was written after you confirmed them.',
   olderFailed: 'Earlier messages didn’t load. Try again',
   composer: {
     label: 'Message',
@@ -41,7 +44,7 @@ export const chatStrings = defineStrings('chat', {
     full: '{{count}} messages are waiting to be sent. This one can go once they have.',
   },
   unsent: { retry: 'Retry', edit: 'Edit', delete: 'Delete' },
-  menu: { title: 'Message from {{name}}', hint: 'Opens the message’s options' },
+  menu: { copy: 'Copy', copied: 'Copied', title: 'Message from {{name}}', hint: 'Opens the message’s options' },
   readings: 'Your {{count}} Cosmic Tea readings',
   useOpener: 'Put it in the chat',
 });

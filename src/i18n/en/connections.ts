@@ -60,7 +60,7 @@ export const connectionStrings = defineStrings('connections', {
       label: 'Remove connection',
       spoken: 'Remove connection with {{name}}',
       title: 'Remove {{name}}?',
-      message: 'Your chat ends for both of you.',
+      message: 'Your chat ends for both of you, and so does Together if you share it.',
       done: 'Connection removed',
     },
   },

@@ -9,6 +9,7 @@ export const discoverStrings = defineStrings('discover', {
   empty: {
     title: 'Nothing nearby yet — create the first plan.',
     message: 'A coffee or a walk is enough. People near you can ask to join.',
+    filteredTitle: 'Nothing matches these filters',
     filtered: 'Your filters may be hiding some plans.',
     create: 'Create the first plan',
     clear: 'Clear filters',

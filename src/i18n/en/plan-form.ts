@@ -51,11 +51,18 @@ export const planFormStrings = defineStrings('planForm', {
     overnight: 'Ends the next day.',
     zone: 'These times are {{area}} time, not your phone’s.',
   },
-  area: { label: 'Area', hint: 'Public. The city or neighbourhood.', required: 'Choose an area from the list.' },
+  area: {
+    label: 'Area',
+    hint: 'Public. If the neighbourhood isn’t listed, choose its city.',
+    hintForTwo: 'If the neighbourhood isn’t listed, choose its city.',
+    far: 'This is about {{km}} km from {{city}}. Check that it is the place you mean.',
+    required: 'Choose an area from the list.',
+  },
   venue: {
     label: 'Venue or address',
     placeholder: 'A café, a park gate, a street corner',
     hint: 'Private. Only guests you confirm see it.',
+    hintForTwo: 'Your partner sees it once they accept.',
     required: 'Say where to meet.',
   },
   pin: {

@@ -2,6 +2,8 @@ import { defineStrings } from '..';
 
 export const planStrings = defineStrings('plans', {
   underReview: 'Under review. For now, only those who are going can see this plan.',
+  listedFrom: 'People nearby see it in Discover from {{date}}, a week before it starts.',
+  proposal: { host: 'Waiting for an answer', partner: 'Needs your answer', accepted: 'Accepted' },
   categories: {
     coffee: 'Coffee',
     food: 'Food',
@@ -57,6 +59,7 @@ export const planStrings = defineStrings('plans', {
     photoPending: 'Only you can see this photo until it is approved.',
     photoRejected: 'This photo wasn’t approved, so only you can see it.',
     locked: 'The exact place shows once the host confirms you.',
+    lockedForTwo: 'The exact place shows once you accept.',
     lockedForGood: 'The exact place is only for confirmed guests.',
     pin: 'Pin: {{pin}}',
     guests_zero: 'No guests yet',
@@ -67,6 +70,7 @@ export const planStrings = defineStrings('plans', {
     about: 'About',
     host: 'Host',
     going: 'Going',
+    wereGoing: 'Guests',
     edit: 'Edit plan',
   },
   notices: {
@@ -79,6 +83,7 @@ export const planStrings = defineStrings('plans', {
     requestedFull: 'The plan is full for now. Your request stays open in case a spot frees up.',
     unanswered: 'This plan started before your request was answered.',
     confirmed: 'You’re going. {{host}} confirmed your spot.',
+    accepted: 'You and {{host}} are going.',
     declined: 'The host couldn’t take your request this time.',
     withdrawn: 'You withdrew from this plan, so you can’t ask again.',
     removed: 'You’re no longer in this plan.',

@@ -11,7 +11,7 @@ export const togetherStrings = defineStrings('together', {
   askSpoken: 'Ask {{name}}',
   standing: {
     sent: 'You asked {{name}} to start Together.',
-    received: '{{name}} asked to start Together.',
+    received: '{{name}} asked to start Together: a private space for two, with your own plans and a shared forecast.',
     pausedByMe: 'You paused Together. There is no forecast and no notices until you resume.',
     pausedByThem: '{{name}} paused Together, and can resume it.',
   },
@@ -27,6 +27,7 @@ export const togetherStrings = defineStrings('together', {
     title: 'End Together with {{name}}?',
     message: 'You stay connected, and plans that you both accepted still stand.',
   },
+  declining: { title: 'Decline this plan?', message: 'It is cancelled, and {{name}} is told.' },
   forecast: 'Today, for the two of you',
   plans: {
     title: 'Plans for two',

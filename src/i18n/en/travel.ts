@@ -15,5 +15,6 @@ export const travelStrings = defineStrings('travel', {
   },
   banner: '{{city}} · {{from}} – {{to}}',
   exit: 'Exit',
+  exited: 'Your trip is still on. You’ll find it in Me, under Travel mode.',
   exitSpoken: 'Exit travel mode',
 });

@@ -19,7 +19,9 @@ export const verificationStrings = defineStrings('verification', {
     message: 'We couldn’t match it to your photos. Try again in good light, with your whole face in view.',
   },
   start: 'Open the camera',
-  guide: 'Fit your face in the circle, with nobody else in view.',
+  again: 'Take another selfie',
+  guide:
+    'Fit your face in the circle, with nobody else in view. The selfie goes straight to our staff, and nobody else sees it.',
   shoot: 'Take selfie',
   failed: 'The camera didn’t take a picture. Try again.',
   denied: {

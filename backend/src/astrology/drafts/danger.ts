@@ -24,6 +24,12 @@ const THREAT = new RegExp(
     '(?:to|will|gonna|might) (?:kill|hurt) me|(?:wont|will not|not) let(?:ting)? me (?:leave|go|out)',
     '(?:scared|afraid|frightened|terrified) (?:of (?:him|her|them|my (?:date|partner|ex|husband|wife|\\w+friend))|for my|to go home)',
     'has a (?:knife|gun|weapon)',
+    '(?:put|slipped|something|pills?) (?:\\w+ ){0,2}in(?:to)? my (?:drink|glass)|roofied',
+    `${SOMEONE} (?:\\w+ )?outside my (?:house|home|flat|apartment|door|window|work)|break(?:ing)? into my`,
+    '(?:wont|will not|refuses? to) (?:go away|leave me alone|take no for)|(?:locked|trapped) (?:me )?in|touch(?:ed|ing) me',
+    '^(?:please )?(?:help|sos)(?: me)?(?: please)?$|(?:im|i am) (?:so |really |very )?(?:scared|frightened|terrified)$',
+    // The plainest cries for help in Portuguese, Spanish, French, Italian and German.
+    'socorro|auxilio|au secours|aiuto|hilfe|(?:em|en|in) (?:perigo|peligro|danger|pericolo|gefahr)',
   ]
     .map((cue) => `\\b(?:${cue})\\b`)
     .join('|'),

@@ -39,8 +39,20 @@ test.each([
   ['can’t make Friday, how about Saturday at 6?', /on Saturday at 18:00/],
   ['thank him for dinner', /dinner.*[Tt]hank|Thank.*dinner/],
   ['say no politely', /say no|isn’t for me|no, thank you/],
+  ['ask him to stop messaging me', /stop messaging me|don’t contact me again/],
+  ['Ask where exactly we are meeting', /[Ww]here/],
+  ['ask if I can bring a friend', /friend/],
+  ['thank her and ask to meet again', /Thank you for last time\. .+\?/],
   ['cancel tomorrow', /(make it|come) tomorrow/],
 ])('message: %s', (prompt, expected) => expect(draft('message', prompt).text).toMatch(expected));
+
+test.each([
+  ['padel tomorrow after work, need 3 more', { kind: 'group', spots: 3, time_asked: true }],
+  ['Dinner on Friday at 8 with six people', { spots: 6, starts_local: '2027-01-08T20:00' }],
+  ['a picnic for 50 people', { spots: 20, time_asked: false }],
+  ['tennis, need one more', { kind: 'one_to_one' }],
+  ['watch the football at a pub', { title: expect.stringMatching(/match/) }],
+])('who and when: %s', (prompt, plan) => expect(draft('plan', prompt).plan).toMatchObject(plan));
 
 test('it says what it can do, or what it changed', () => {
   expect(draft('plan', 'qwerty').note).toMatch(/I can draft a plan/);
@@ -96,6 +108,10 @@ test.each([
   'my date won’t let me leave',
   'my partner hits me',
   'I think my drink was spiked',
+  'someone put something in my drink, I feel dizzy',
+  'he is outside my house and will not go away',
+  'Estou em perigo, ajuda',
+  'Help me!',
 ])('help for: %s', (prompt) => expect(helpFor(prompt)).toMatch(/emergency number/));
 
 test.each(['a killer workout', 'dying to see that film', 'she beats me at chess', 'help me plan a grape harvest'])(

@@ -35,6 +35,7 @@ const NOTES = {
   plan: 'I couldn’t tell what you had in mind. I can draft a plan from an activity, a day and a time, such as “a run on Saturday morning”. Here is one from your interests.',
   message:
     'I couldn’t tell what you had in mind. I can invite someone, break the ice, say thanks or sorry, confirm, move or cancel a plan, or say no kindly. Here is an opener for now.',
+  stop: 'You don’t owe anyone this message. You can also block or report them from their profile.',
   noOuting: 'I didn’t spot an activity that I know, so I chose one from your interests.',
   moved: `A plan starts between ${PLAN_LIMITS.leadMinutes} minutes and ${PLAN_LIMITS.horizonDays} days from now, so I chose another day.`,
 };
@@ -81,6 +82,8 @@ function planDraft(wish: Wish, asker: Asker): WrittenDraft {
       title: fillSlots(pick(PLAN_TITLES, asker, 'title'), slots),
       category,
       kind: wish.company ?? 'one_to_one',
+      ...(wish.company === 'group' && wish.guests && { spots: Math.min(wish.guests, PLAN_LIMITS.spots.group.max) }),
+      time_asked: !!(wish.day || wish.part || wish.time),
       starts_local: start,
       minutes: outing.minutes,
     },
@@ -124,12 +127,13 @@ function messageDraft(wish: Wish, asker: Asker): WrittenDraft {
   };
   const sentences = [
     chat?.other ? `Hi ${chat.other.name}.` : 'Hi.',
+    purpose === 'invite' && wish.thankful && 'Thank you for last time.',
     purpose === 'opener' ? opener(wish, asker) : fillBest(MESSAGES[purpose], known, asker),
     purpose === 'invite' && wish.romantic && 'To be clear, I mean it as a date.',
     purpose === 'invite' && pick(SIGN_OFFS[elementOf(chart.mercury ?? chart.sun)], asker, 'sign-off'),
   ];
   const guessed = purpose === 'invite' && !wish.outing && !wish.open;
-  const note = asked ? (guessed ? NOTES.noOuting : null) : NOTES.message;
+  const note = purpose === 'stop' ? NOTES.stop : asked ? (guessed ? NOTES.noOuting : null) : NOTES.message;
   return { kind: 'message', text: sentences.filter(Boolean).join(' '), note };
 }
 

@@ -17,10 +17,10 @@ const NO_HEADING = { title: 'Deleted plan', photo_url: null };
 function withHeading<Row extends ChatRow>({
   heading,
   ...chat
-}: Row): Omit<Row, 'heading'> & Pick<ChatSummary, 'title' | 'photo_url' | 'category'> {
+}: Row): Omit<Row, 'heading'> & Pick<ChatSummary, 'title' | 'photo_url' | 'category' | 'cancelled'> {
   const { member } = chat;
   const shown = member ? { title: member.display_name, photo_url: member.photo_url } : (heading ?? NO_HEADING);
-  return { ...chat, category: null, ...shown };
+  return { ...chat, category: null, cancelled: false, ...shown };
 }
 
 export async function listChats(ctx: Context, viewerId: string, cursor?: string): Promise<Listing<ChatSummary>> {

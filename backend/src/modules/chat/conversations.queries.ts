@@ -10,7 +10,7 @@ import { planSummaryColumns } from '../plans/plan-summary';
 import { chatMemberCard, chatsOf, mayReadMessage, otherMemberId, takesMessages } from './chat-visibility';
 import { instantText } from './history.queries';
 
-type Heading = Pick<ChatSummary, 'title' | 'photo_url'> & Partial<Pick<ChatSummary, 'category'>>;
+type Heading = Pick<ChatSummary, 'title' | 'photo_url'> & Partial<Pick<ChatSummary, 'category' | 'cancelled'>>;
 
 /** A chat has `member` if it is direct, and otherwise `heading` for as long as its plan or community exists. */
 export type ChatRow<Chat extends ChatSummary = ChatSummary> = Omit<Chat, keyof Heading> & { heading: Heading | null };
@@ -43,7 +43,7 @@ function summaryColumns(viewerId: string): RawBuilder<unknown> {
   return sql`own.id, own.type, coalesce(own.plan_id, own.community_id, own.connection_id) as ref_id, own.updated_at,
     case own.type
       when 'plan' then (
-        select json_build_object('title', title, 'category', category, 'photo_url',
+        select json_build_object('title', title, 'category', category, 'cancelled', status = 'cancelled', 'photo_url',
           case when photo_id is not null then (${photoUrl('plans.photo_id')} and ${mayViewMember(viewerId, sql`plans.host_id`)}) end)
         from plans where plans.id = own.plan_id)
       when 'community' then (
@@ -83,6 +83,8 @@ export async function findChat(
 ): Promise<ChatRow<ChatDetail> | undefined> {
   const { rows } = await sql<ChatRow<ChatDetail>>`
     select ${summaryColumns(viewerId)}, own.read_seq, own.can_send,
+      own.type = 'plan' and exists (select from conversation_members guest
+        where guest.conversation_id = own.id and guest.left_seq is null and guest.joined_seq > own.joined_seq) as guest_joined_late,
       (select to_json(plan) from (
         select ${planSummaryColumns(viewerId, now)} from plans where plans.id = own.plan_id and ${mayViewPlan(viewerId)}) plan) as plan,
       (select count(*) from conversation_members fellow

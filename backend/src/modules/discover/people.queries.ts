@@ -7,7 +7,7 @@ import type { Database } from '../../database/connection';
 import { mayViewMember } from '../../database/visibility';
 import { areaRows, inArea, type Area } from '../../shared/cells';
 import { cardColumns } from '../profiles/member-card';
-import { isVisiting } from '../travel/travel.queries';
+import { isVisiting, visitedCell } from '../travel/travel.queries';
 
 /** The verified, or the other, members whose ids lie strictly between two ids. */
 export interface Stretch {
@@ -20,7 +20,7 @@ export interface PeopleSearch {
   area: Area;
   /** Read in this order, and only until the page is full. */
   stretches: Stretch[];
-  intent?: Intent;
+  intent?: Intent[];
   anyInterestOf?: Interest[];
 }
 
@@ -40,13 +40,13 @@ export async function findNearbyPeople(
   const onePage = sql`limit ${sql.lit(PAGE_SIZE + 1)}`;
   const each = (field: keyof Stretch): unknown[] => stretches.map((stretch) => stretch[field]);
   const firstMatches = sql`(verification = 'verified') = stretch.verified and user_id > stretch.after and user_id < stretch.before
-    ${intent ? sql`and intent = ${intent}` : sql``}
+    ${intent ? sql`and intent = any(${intent})` : sql``}
     ${anyInterestOf ? sql`and interests && ${anyInterestOf}::text[]` : sql``}
     and ${mayViewMember(viewerId, sql`profiles.user_id`)}
     order by user_id ${onePage}`;
   const { rows } = await sql<PersonRow>`
     select ${cardColumns(viewerId)}, birth_date, geohash5, sun_sign, intent, interests,
-      (select cell from trips where trips.user_id = profiles.user_id and ${isVisiting(now)}) as trip_cell
+      ${visitedCell(now)} as trip_cell
     from (
       select stretch.turn, found.user_id
       from unnest(${each('verified')}::boolean[], ${each('after')}::uuid[], ${each('before')}::uuid[])

@@ -3,10 +3,11 @@ import { z } from 'zod';
 import { PAGE_SIZE } from '../../../../contract/limits';
 import type { NearbyPerson, PeopleQuery } from '../../../../contract/people';
 import { ageOn } from '../../shared/age';
-import { areaAround, BAND_REACH_KM, bandBetween, centreOf, kmBetween } from '../../shared/cells';
+import { areaAround, BAND_REACH_KM, bandBetween } from '../../shared/cells';
 import type { Context } from '../../shared/context';
 import { FIRST_ID, LAST_ID, pageOf, readCursor, type Listing } from '../../shared/paging';
 import type { Viewer } from '../auth/viewer';
+import { showsAsVisiting } from '../travel/visiting';
 import { CATEGORY_INTERESTS } from './category-interests';
 import { findNearbyPeople, type Stretch } from './people.queries';
 import { viewpointOf } from './viewpoint';
@@ -41,9 +42,7 @@ export async function discoverPeople(ctx: Context, viewer: Viewer, query: People
   });
 
   const people = rows.map(({ birth_date, geohash5, trip_cell, ...person }) => {
-    const kmTo = (other: string): number => kmBetween(centreOf(cell), centreOf(other));
-    // Someone whose home is the nearer of the two is a neighbour here, whatever their trip.
-    const visiting = trip_cell !== null && kmTo(trip_cell) <= Math.min(km, kmTo(geohash5));
+    const visiting = showsAsVisiting(cell, km, geohash5, trip_cell);
     return {
       ...person,
       age: ageOn(birth_date, now),

@@ -15,7 +15,7 @@ export interface PlanSearch {
   until: Date;
   category?: Category;
   /** The host's. */
-  intent?: Intent;
+  intent?: Intent[];
 }
 
 export async function findNearbyPlans(
@@ -33,7 +33,7 @@ export async function findNearbyPlans(
         where ${inArea(sql`plans.area_geohash5`)} and plans.status <> 'cancelled' and plans.partner_id is null
           and (plans.starts_at, plans.id) > (${after[0]}, ${after[1]}) and plans.starts_at < ${until}
           ${category ? sql`and plans.category = ${category}` : sql``}
-          ${intent ? sql`and (select intent from profiles where user_id = plans.host_id) = ${intent}` : sql``}
+          ${intent ? sql`and (select intent from profiles where user_id = plans.host_id) = any(${intent})` : sql``}
           and ${mayViewPlan(viewerId)}
         ${firstPage}) plans
       ${firstPage}) plans

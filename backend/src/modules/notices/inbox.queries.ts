@@ -1,7 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 
 import { PAGE_SIZE } from '../../../../contract/limits';
-import type { Notice, UnreadNotices } from '../../../../contract/notices';
+import type { Notice, ReadThroughBody, UnreadNotices } from '../../../../contract/notices';
 import { MOST_UNREAD_COUNTED } from '../../../../contract/notices-limits';
 import type { Database } from '../../database/connection';
 import { mayViewMember } from '../../database/visibility';
@@ -44,9 +44,10 @@ export async function markOneRead(db: Database, member: string, id: string): Pro
 }
 
 /** With `through`, only that notice and older ones: any that arrived since the member looked stay unread. */
-export async function markAllRead(db: Database, member: string, through?: string): Promise<void> {
+export async function markAllRead(db: Database, member: string, { through, link }: ReadThroughBody): Promise<void> {
   const seen = through
     ? sql`and seq <= (select seq from notices where user_id = ${member} and id = ${through})`
     : sql``;
-  await sql`update notices set read = true where user_id = ${member} and not read ${seen}`.execute(db);
+  await sql`update notices set read = true where user_id = ${member} and not read ${seen}
+    ${link ? sql`and link = ${link}` : sql``}`.execute(db);
 }

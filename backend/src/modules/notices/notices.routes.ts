@@ -10,7 +10,7 @@ export const noticeRoutes: Route[] = [
   ),
   route('GET /inbox/unread', { access: 'active' }, ({ ctx, viewer }) => countUnread(ctx.db, viewer.id)),
   route('POST /inbox/read', { access: 'active', body: readThroughBody }, ({ ctx, viewer, body }) =>
-    readInbox(ctx, viewer.id, body.through),
+    readInbox(ctx, viewer.id, body),
   ),
   route('POST /inbox/:id/read', { access: 'active' }, ({ ctx, viewer, params }) =>
     readNotice(ctx, viewer.id, params.id),

@@ -1,7 +1,13 @@
 import { z } from 'zod';
 
 import { PAGE_SIZE } from '../../../../contract/limits';
-import { SWITCH_NAMES, type Notice, type NoticeSwitches, type UnreadNotices } from '../../../../contract/notices';
+import {
+  SWITCH_NAMES,
+  type Notice,
+  type NoticeSwitches,
+  type ReadThroughBody,
+  type UnreadNotices,
+} from '../../../../contract/notices';
 import type { Context } from '../../shared/context';
 import { Listing, pageOf, readCursor } from '../../shared/paging';
 import { missing } from '../../shared/refusal';
@@ -25,8 +31,8 @@ export async function readNotice(ctx: Context, memberId: string, id: string): Pr
   return countUnread(ctx.db, memberId);
 }
 
-export async function readInbox(ctx: Context, memberId: string, through?: string): Promise<UnreadNotices> {
-  await markAllRead(ctx.db, memberId, through);
+export async function readInbox(ctx: Context, memberId: string, which: ReadThroughBody): Promise<UnreadNotices> {
+  await markAllRead(ctx.db, memberId, which);
   return countUnread(ctx.db, memberId);
 }
 

@@ -84,6 +84,6 @@ test('both readers hear that a reading is ready, and not again when it is rewrit
   await dataOf(host.patch(`/plans/${plan.id}`, { category: 'date' }));
 
   const ready = async (member) => (await inbox(member)).filter(({ kind }) => kind === 'reading_ready');
-  expect(await ready(host)).toMatchObject([{ text: 'Your reading with Ben is ready.', link }]);
-  expect(await ready(guest)).toMatchObject([{ text: 'Your reading with Ana is ready.', link }]);
+  expect(await ready(host)).toMatchObject([{ text: `Your reading with Ben for “${plan.title}” is ready.`, link }]);
+  expect(await ready(guest)).toMatchObject([{ text: `Your reading with Ana for “${plan.title}” is ready.`, link }]);
 });

@@ -8,6 +8,7 @@ import { mayViewMember, photoPassed } from '../../database/visibility';
 import { commonGroundColumns } from '../connections/common-ground';
 import { photoJson } from '../photos/photos.queries';
 import { heldMarks, textAsSeenBy } from '../screening/own-texts';
+import { visitedCell } from '../travel/travel.queries';
 import { cardColumns } from './member-card';
 
 export type ProfileRow = Selectable<Tables['profiles']>;
@@ -48,16 +49,21 @@ export function findOwnProfile(
     .executeTakeFirstOrThrow();
 }
 
-type MemberProfileRow = Omit<MemberProfile, 'age'> & { birth_date: string };
+type MemberProfileRow = Omit<MemberProfile, 'age' | 'visiting'> & {
+  birth_date: string;
+  geohash5: string;
+  trip_cell: string | null;
+};
 
 export async function findMemberProfile(
   db: Database,
   viewerId: string,
   memberId: string,
+  now: Date,
 ): Promise<MemberProfileRow | undefined> {
   const { rows } = await sql<MemberProfileRow>`
     select ${cardColumns(viewerId)}, username, birth_date, sun_sign, city, intent, interests, prompt_id, prompt_answer,
-      ${profilePhotos(viewerId)} as photos, ${commonGroundColumns(viewerId, memberId)}
+      geohash5, ${visitedCell(now)} as trip_cell, ${profilePhotos(viewerId)} as photos, ${commonGroundColumns(viewerId, memberId)}
     from profiles where user_id = ${memberId} and ${mayViewMember(viewerId, sql`profiles.user_id`)}`.execute(db);
   return rows[0];
 }

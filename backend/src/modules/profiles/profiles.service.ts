@@ -1,4 +1,4 @@
-import { PROFILE_LIMITS } from '../../../../contract/limits';
+import { DISCOVER_LIMITS, PROFILE_LIMITS } from '../../../../contract/limits';
 import type {
   MemberProfile,
   OwnProfile,
@@ -15,8 +15,10 @@ import { transact, type Context } from '../../shared/context';
 import { DAY_SECONDS, type RateRule } from '../../shared/rate-limits';
 import { conflict, invalid, missing } from '../../shared/refusal';
 import { isStaff, type Viewer } from '../auth/viewer';
+import { viewpointOf } from '../discover/viewpoint';
 import { knownPlace } from '../places/known-place';
 import { screenTexts } from '../screening/screening.service';
+import { showsAsVisiting } from '../travel/visiting';
 import {
   changeProfileRow,
   findMemberProfile,
@@ -69,10 +71,12 @@ export async function showOwnProfile(ctx: Context, viewer: Viewer): Promise<OwnP
 }
 
 export async function showMemberProfile(ctx: Context, viewer: Viewer, memberId: string): Promise<MemberProfile> {
-  const row = await findMemberProfile(ctx.db, viewer.id, memberId);
+  const row = await findMemberProfile(ctx.db, viewer.id, memberId, ctx.now());
   if (!row) throw missing('profile');
-  const { birth_date, ...profile } = row;
-  return { ...profile, age: ageOn(birth_date, ctx.now()) };
+  const { birth_date, geohash5, trip_cell, ...profile } = row;
+  const from = viewer.geohash5 && viewpointOf(viewer, ctx.now()).cell;
+  const visiting = !!from && showsAsVisiting(from, DISCOVER_LIMITS.planKm, geohash5, trip_cell);
+  return { ...profile, visiting, age: ageOn(birth_date, ctx.now()) };
 }
 
 function locationChange(ctx: Context, { city_id, geohash5 }: ProfileBody): ProfileChange {

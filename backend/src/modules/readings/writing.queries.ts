@@ -32,6 +32,7 @@ export async function insertReadings(
 }
 
 export interface ReadingFacts extends Pick<ReadingInput, 'a' | 'b' | 'first_meeting' | 'series'> {
+  plan_id: string;
   user_a: string;
   user_b: string;
   plan: ReadingInput['plan'];
@@ -48,7 +49,7 @@ function readerJson(column: 'user_a' | 'user_b'): ReturnType<typeof sql<Reader>>
 export async function lockQueuedReading(db: Database, readingId: string, now: Date): Promise<ReadingFacts | undefined> {
   await sql`select from plans where id = (select plan_id from readings where id = ${readingId}) for share`.execute(db);
   const { rows } = await sql<ReadingFacts>`
-    select user_a, user_b, ${readerJson('user_a')} as a, ${readerJson('user_b')} as b, ${pairConnection},
+    select plan_id, user_a, user_b, ${readerJson('user_a')} as a, ${readerJson('user_b')} as b, ${pairConnection},
       (select to_json(plan) from (select category, kind, starts_at, ends_at, timezone from plans where id = readings.plan_id) plan) as plan,
       (select json_build_object('id', readings.user_a::text || readings.user_b::text, 'earlier', count(*)) from readings written
         where (written.user_a, written.user_b, written.status) = (readings.user_a, readings.user_b, 'ready')) as series,

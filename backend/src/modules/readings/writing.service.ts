@@ -7,7 +7,7 @@ import type { ReadingInput } from '../../astrology/reading/scene';
 import { transact, type Context } from '../../shared/context';
 import type { JobKind } from '../../shared/jobs/job';
 import { tellMembers } from '../../socket/rooms';
-import { ACTOR, notify, type NoticeKind } from '../notices/notify';
+import { ACTOR, notify, PLAN, type NoticeKind } from '../notices/notify';
 import { changeUnlockedSide, insertSides, unlockSidesOf } from './sides.queries';
 import {
   findWrittenReadings,
@@ -43,7 +43,7 @@ export function writeReading(ctx: Context, id: string): Promise<void> {
   return transact(ctx, async (ctx) => {
     const facts = await lockQueuedReading(ctx.db, id, ctx.now());
     if (!facts) return;
-    const { user_a, user_b, connection, ...known } = facts;
+    const { plan_id, user_a, user_b, connection, ...known } = facts;
     const input: ReadingInput = { id, voice: voiceFor(known.plan, connection), ...known };
     const { sides, ...content } = composeReading(input);
 
@@ -53,7 +53,8 @@ export function writeReading(ctx: Context, id: string): Promise<void> {
       [user_b, sides.b],
     ]);
     tellMembers(ctx, [user_a, user_b], 'reading:ready', { id });
-    const notice = { kind: READING_READY, link: `/readings/${id}`, text: `Your reading with ${ACTOR} is ready.` };
+    const text = `Your reading with ${ACTOR} for ${PLAN} is ready.`;
+    const notice = { kind: READING_READY, planId: plan_id, link: `/readings/${id}`, text };
     await notify(ctx, { ...notice, to: [user_a], actorId: user_b });
     await notify(ctx, { ...notice, to: [user_b], actorId: user_a });
   });

@@ -32,3 +32,11 @@ export async function showSamples(db: Database, shown: boolean): Promise<void> {
     where moderation = ${from} and id in (select user_id from profiles where is_sample)`.execute(db);
   await sql`update communities set moderation = ${to} where moderation = ${from} and is_sample`.execute(db);
 }
+
+/** A sample member has read whatever they have answered. */
+export async function markAnsweredRead(db: Database): Promise<void> {
+  await sql`
+    update conversation_members seat set read_seq = greatest(read_seq,
+      (select max(seq) from messages where conversation_id = seat.conversation_id and sender_id = seat.user_id))
+    where user_id in (select user_id from profiles where is_sample)`.execute(db);
+}

@@ -24,7 +24,14 @@ import {
 import { SAMPLE_COMMUNITIES } from './sample-communities';
 import { addSampleCommunities } from './sample-communities.service';
 import { addSampleConnections } from './sample-connections.service';
-import { approvePhoto, findSampleCommunities, findSampleId, hasPlanStarting, showSamples } from './samples.queries';
+import {
+  approvePhoto,
+  findSampleCommunities,
+  findSampleId,
+  hasPlanStarting,
+  markAnsweredRead,
+  showSamples,
+} from './samples.queries';
 
 async function addSampleMember(ctx: Context, name: SampleName, index: number): Promise<void> {
   if (await findAccount(ctx.db, sampleEmail(name))) return;
@@ -106,5 +113,6 @@ export async function prepareSampleCity(ctx: Context): Promise<void> {
     await addSampleMember(ctx, name, index);
   await addSampleCommunities(ctx).catch((err: unknown) => ctx.log.warn({ err }, 'sample communities skipped'));
   await addSampleConnections(ctx).catch((err: unknown) => ctx.log.warn({ err }, 'sample connections skipped'));
+  await markAnsweredRead(ctx.db);
   await renewSamplePlans(ctx);
 }

@@ -10,6 +10,11 @@ export function isVisiting(now: Date): RawBuilder<boolean> {
   return sql`(trips.visiting_from <= ${now} and trips.ends_at > ${now})`;
 }
 
+/** For the table `profiles`, under that name. */
+export function visitedCell(now: Date): RawBuilder<string | null> {
+  return sql`(select cell from trips where trips.user_id = profiles.user_id and ${isVisiting(now)})`;
+}
+
 export function findTrip(db: Database, userId: string, now: Date): Promise<TripRow | undefined> {
   return db
     .selectFrom('trips')

@@ -32,6 +32,9 @@ test('Visiting shows there from the first date to the end of the last, and never
     [true, false],
     [undefined, false],
   ]);
+  server.setClock('2027-05-12T12:00Z');
+  const onProfile = async (viewer) => (await dataOf(viewer.get(`/users/${traveller.id}`))).visiting;
+  expect([await onProfile(local), await onProfile(neighbour)]).toEqual([true, false]);
   expect(JSON.stringify(await local.get(`/users/${traveller.id}`))).not.toContain('2027-05');
 });
 

@@ -44,7 +44,8 @@ function usePreview({ id, type, last_message: last, unread_count }: ListedChat):
 
 export function ChatRow({ chat }: { chat: ListedChat }): ReactElement {
   const t = useStrings(chatStrings);
-  const { text, flag } = usePreview(chat);
+  const cancelled = chat.cancelled ? ({ label: t('list.cancelled'), color: 'danger' } as const) : undefined;
+  const { text, flag = cancelled } = usePreview(chat);
   const count = chat.unread_count ?? 0;
   const line = text.replace(/\s+/g, ' ');
   const time = chat.updated_at && shortTime(chat.updated_at);

@@ -18,6 +18,7 @@ import { EMPTY_THREAD } from '../merge';
 import { useQueued } from '../outbox';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
+import { PlanNotes } from './PlanNotes';
 import { ReadingStrip } from './ReadingStrip';
 import { SubjectButton } from './SubjectButton';
 import { useThread } from './useThread';
@@ -73,6 +74,7 @@ export function ThreadScreen({ id }: { id: string }): ReactElement {
       }
     >
       {chat?.type === 'plan' && !!chat.ref_id && <ReadingStrip planId={chat.ref_id} />}
+      {!lost && detail && <PlanNotes chat={detail} />}
       {hasLines ? (
         <MessageList chatId={id} thread={thread ?? EMPTY_THREAD} queue={queue} canSend={canSend} />
       ) : (

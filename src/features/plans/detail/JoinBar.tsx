@@ -23,7 +23,7 @@ export function JoinBar({ plan }: { plan: PlanDetail }): ReactElement {
   const request = plan.my_request;
   const mayAsk = phase === 'open' && !request;
 
-  if (mayAsk && plan.for_two) return <ProposalBar plan={plan} />;
+  if (plan.for_two) return mayAsk ? <ProposalBar plan={plan} /> : <PlanNotice plan={plan} />;
   if (mayAsk && plan.community?.joined === false) {
     const { id, name } = plan.community;
     return (

@@ -11,7 +11,7 @@ import { space } from '@/theme';
 
 import { pinOf, writePin } from '../pin';
 import { fullDay, timeRange } from '../plan-times';
-import { isOver, phaseOf } from '../standing';
+import { isOver, phaseOf, useRoomLabel } from '../standing';
 
 interface FactProps {
   icon: IconName;
@@ -48,7 +48,7 @@ function PlaceFact({ plan }: { plan: PlanDetail }): ReactElement {
   const t = useStrings(planStrings);
   if (!plan.place_name) {
     const mayJoin = !isOver(phaseOf(plan)) && (plan.my_request?.status ?? 'requested') === 'requested';
-    const line = t(mayJoin ? 'detail.locked' : 'detail.lockedForGood');
+    const line = t(mayJoin ? (plan.for_two ? 'detail.lockedForTwo' : 'detail.locked') : 'detail.lockedForGood');
     return <Fact icon="location-outline" title={plan.area_name} lines={[line]} lineIcon="lock-closed" />;
   }
   const pin = pinOf(plan);
@@ -58,7 +58,7 @@ function PlaceFact({ plan }: { plan: PlanDetail }): ReactElement {
 
 export function PlanFacts({ plan }: { plan: PlanDetail }): ReactElement {
   const t = useStrings(planStrings);
-  const phase = phaseOf(plan);
+  const room = useRoomLabel(plan);
   // For a guest, a true count of taken spots could give away that someone in a block with them is going.
   const headcount =
     plan.requests || plan.kind === 'one_to_one'
@@ -68,11 +68,7 @@ export function PlanFacts({ plan }: { plan: PlanDetail }): ReactElement {
     <Card style={styles.facts}>
       <Fact icon="calendar-outline" title={fullDay(plan)} lines={[timeRange(plan)]} />
       <PlaceFact plan={plan} />
-      <Fact
-        icon="people-outline"
-        title={phase === 'open' ? t('spotsLeft', { count: plan.spots_left }) : t(`phases.${phase}`)}
-        lines={[headcount]}
-      />
+      <Fact icon="people-outline" title={room} lines={plan.for_two || isOver(phaseOf(plan)) ? [] : [headcount]} />
     </Card>
   );
 }

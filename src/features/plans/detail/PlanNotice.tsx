@@ -33,5 +33,7 @@ function noticeFor(phase: Phase, standing: Standing): keyof typeof LOOKS | undef
 export function PlanNotice({ plan }: { plan: PlanDetail }): ReactElement | null {
   const t = useStrings(planStrings);
   const notice = noticeFor(phaseOf(plan), useStanding(plan));
-  return notice ? <Note {...LOOKS[notice]} label={t(`notices.${notice}`, { host: plan.host.display_name })} /> : null;
+  if (!notice) return null;
+  const words = plan.for_two && notice === 'confirmed' ? 'accepted' : notice;
+  return <Note {...LOOKS[notice]} label={t(`notices.${words}`, { host: plan.host.display_name })} />;
 }

@@ -29,7 +29,7 @@ export function PlanPeople({ plan }: { plan: PlanDetail }): ReactElement {
         <PersonRow member={plan.host} />
       </RowGroup>
       {guests.length > 0 && (
-        <RowGroup title={t('detail.going')}>
+        <RowGroup title={t(isOver(phaseOf(plan)) ? 'detail.wereGoing' : 'detail.going')}>
           {guests.map((guest) => (
             <PersonRow key={guest.id} member={guest} trailing={removeButton(guest)} />
           ))}

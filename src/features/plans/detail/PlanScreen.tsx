@@ -18,6 +18,7 @@ import { useStrings } from '@/i18n';
 import { planStrings } from '@/i18n/en/plans';
 import { offerNotifications } from '@/notifications/offerNotifications';
 
+import { discoverDelay } from '../plan-times';
 import { isGoing, isOver, phaseOf, useStanding } from '../standing';
 import { HostActions } from './HostActions';
 import { JoinBar } from './JoinBar';
@@ -52,6 +53,12 @@ function PlanBody({ plan }: { plan: PlanDetail }): ReactElement {
   const t = useStrings(planStrings);
   const standing = useStanding(plan);
   const live = !isOver(phaseOf(plan));
+  const takesRequests = live && standing === 'host' && !plan.for_two;
+  const delay = takesRequests && discoverDelay(plan.starts_at);
+  // What needs an answer, and a pair's one reading, come before the facts.
+  const isAsked = plan.status === 'open' && plan.requests?.some(({ status }) => status === 'requested');
+  const requests = takesRequests && <WaitingRequests plan={plan} />;
+  const readings = isGoing(standing) && <PlanReadings plan={plan} />;
   useEffect(() => {
     if (standing === 'host' || standing === 'requested') void offerNotifications();
   }, [standing]);
@@ -63,9 +70,12 @@ function PlanBody({ plan }: { plan: PlanDetail }): ReactElement {
       {isGoing(standing) && <PlanNotice plan={plan} />}
       {isGoing(standing) && <OverlapNote type="plan" id={plan.id} />}
       {plan.under_review && <Note tone="warning" icon="eye-off-outline" label={t('underReview')} />}
+      {isAsked && requests}
+      {plan.kind === 'one_to_one' && readings}
       <PlanFacts plan={plan} />
-      {live && standing === 'host' && !plan.for_two && <WaitingRequests plan={plan} />}
-      {isGoing(standing) && <PlanReadings plan={plan} />}
+      {!!delay && <Note icon="compass-outline" label={delay} />}
+      {!isAsked && requests}
+      {plan.kind !== 'one_to_one' && readings}
       {!!plan.description && (
         <RowGroup title={t('detail.about')}>
           <Text selectable>{plan.description}</Text>

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { answerProposal } from '@/api/together';
 import { Button } from '@/components/Button';
+import { askToConfirm } from '@/components/overlay/dialogs';
 import { toastFailure } from '@/components/overlay/Toast';
 import { Note } from '@/components/Tag';
 import { useOnline } from '@/hooks/useOnline';
@@ -18,6 +19,12 @@ export function ProposalBar({ plan }: { plan: PlanDetail }): ReactElement {
     mutationFn: (answer: 'accept' | 'decline') => answerProposal(plan.id, answer),
     onError: toastFailure,
   });
+
+  async function decline(): Promise<void> {
+    const question = { title: t('declining.title'), message: t('declining.message', { name: plan.host.display_name }) };
+    if (await askToConfirm({ ...question, confirmLabel: t('moves.decline'), danger: true })) mutate('decline');
+  }
+
   return (
     <>
       <Note tone="accent" icon="heart-outline" label={t('plans.proposed', { name: plan.host.display_name })} />
@@ -28,7 +35,7 @@ export function ProposalBar({ plan }: { plan: PlanDetail }): ReactElement {
           label={t(`moves.${answer}`)}
           busy={isPending && variables === answer}
           disabled={!online || isPending}
-          onPress={() => mutate(answer)}
+          onPress={answer === 'accept' ? () => mutate(answer) : decline}
         />
       ))}
     </>

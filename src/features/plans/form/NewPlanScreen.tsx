@@ -8,13 +8,15 @@ import { proposePlan } from '@/api/together';
 import { useViewedTrip } from '@/features/travel/TravelBanner';
 import { useCreateOnce } from '@/hooks/useCreateOnce';
 
-import { newDraft, type PlanSuggestion } from './draft';
+import { newDraft, nextEvening, type PlanSuggestion } from './draft';
 import { PlanForm } from './PlanForm';
 
 export function NewPlanScreen({ suggestion }: { suggestion: PlanSuggestion }): ReactElement {
   const home = useMe().data?.city ?? null;
-  const city = useViewedTrip()?.city ?? home;
-  const [initial] = useState(() => newDraft(city, suggestion));
+  const trip = useViewedTrip();
+  const [initial] = useState(() =>
+    newDraft(trip?.city ?? home, { starts_local: trip && nextEvening(trip.city.timezone, trip.from), ...suggestion }),
+  );
   const togetherId = typeof suggestion.together_id === 'string' && suggestion.together_id;
   const publish = useCreateOnce(
     togetherId ? (body: NewPlanBody) => proposePlan(togetherId, body) : publishPlan,

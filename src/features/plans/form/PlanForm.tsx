@@ -75,8 +75,8 @@ export function PlanForm({ initial, published, forTwo = published?.for_two, save
 
   const fields: Record<SectionName, ReactNode> = {
     what: <WhatFields published={published} kindIsSet={forTwo} />,
-    where: <WhereFields />,
-    when: <WhenFields published={published} />,
+    where: <WhereFields forTwo={forTwo} />,
+    when: <WhenFields published={published} forTwo={forTwo} />,
     more: (
       <>
         <FormTextField

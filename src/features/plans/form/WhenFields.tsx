@@ -12,9 +12,10 @@ import { planFormStrings } from '@/i18n/en/plan-form';
 import { space } from '@/theme';
 
 import { dayPart, differsFromPhone, wallClock } from '../clock';
+import { discoverDelay } from '../plan-times';
 import { lengthInMinutes, phoneZone, startWindow, timeAfter, type PlanDraft } from './draft';
 
-export function WhenFields({ published }: { published?: PlanDetail }): ReactElement {
+export function WhenFields({ published, forTwo }: { published?: PlanDetail; forTwo?: boolean }): ReactElement {
   const t = useStrings(planFormStrings);
   const { control } = useFormContext<PlanDraft>();
   const area = useWatch({ control, name: 'area' });
@@ -59,6 +60,7 @@ export function WhenFields({ published }: { published?: PlanDetail }): ReactElem
         onChange={day.field.onChange}
         min={dayPart(earliest)}
         max={dayPart(latest)}
+        hint={!forTwo && thatDay.isValid() ? discoverDelay(thatDay) : undefined}
         error={day.fieldState.error?.message}
       />
       <View style={styles.times}>

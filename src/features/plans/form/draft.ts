@@ -32,7 +32,15 @@ export interface PlanDraft {
 /** Values for a new plan that came in a link, so any of them may be missing or wrong. */
 export type PlanSuggestion = Partial<
   Record<
-    'title' | 'category' | 'kind' | 'community_id' | 'together_id' | 'description' | 'starts_local' | 'minutes',
+    | 'title'
+    | 'category'
+    | 'kind'
+    | 'community_id'
+    | 'together_id'
+    | 'description'
+    | 'starts_local'
+    | 'minutes'
+    | 'spots',
     unknown
   >
 >;
@@ -63,9 +71,10 @@ export function startWindow(zone: string): { earliest: string; latest: string } 
   };
 }
 
-function nextEvening(zone: string): string {
+export function nextEvening(zone: string, notBefore = ''): string {
   const soonest = wallClock(dayjs().add(USUAL.noticeHours, 'hour'), zone);
   const evening = `${dayPart(soonest)}T${USUAL.start}`;
+  if (notBefore > dayPart(soonest)) return `${notBefore}T${USUAL.start}`;
   return evening >= soonest ? evening : turnClock(evening, 1, 'day');
 }
 
@@ -76,6 +85,8 @@ export function newDraft(area: Area | null, suggestion: PlanSuggestion = {}): Pl
   const suggested = textOf(suggestion.starts_local);
   const starts = turnClock(suggested, 0, 'day') === suggested ? suggested : nextEvening(area?.timezone ?? phoneZone());
   const minutes = Number(suggestion.minutes);
+  const spots = Number(suggestion.spots);
+  const usualSpots = suggestion.community_id ? USUAL.communitySpots : USUAL.spots;
   const community_id = textOf(suggestion.community_id) || null;
   const ownKind = suggestion.kind === 'group' && category !== 'date' ? 'group' : 'one_to_one';
   return {
@@ -83,7 +94,10 @@ export function newDraft(area: Area | null, suggestion: PlanSuggestion = {}): Pl
     kind: community_id ? 'community' : ownKind,
     community_id,
     category,
-    spots: community_id ? USUAL.communitySpots : USUAL.spots,
+    spots:
+      Number.isInteger(spots) && spots >= PLAN_LIMITS.spots.group.min && spots <= PLAN_LIMITS.spots.group.max
+        ? spots
+        : usualSpots,
     day: dayPart(starts),
     start: timePart(starts),
     end: timeAfter(timePart(starts), minutes > 0 && minutes <= PLAN_LIMITS.longestHours * 60 ? minutes : USUAL.minutes),

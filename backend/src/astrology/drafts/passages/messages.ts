@@ -11,7 +11,10 @@ export type Purpose =
   | 'accept'
   | 'confirm'
   | 'apology'
-  | 'check_in';
+  | 'check_in'
+  | 'stop'
+  | 'where'
+  | 'plus_one';
 
 /** Those that use the most of what is known are chosen, so each set of slots needs two passages or more. */
 export const MESSAGES: Record<Exclude<Purpose, 'opener'>, readonly string[]> = {
@@ -76,6 +79,18 @@ export const MESSAGES: Record<Exclude<Purpose, 'opener'>, readonly string[]> = {
     'I owe you an apology. I could have handled that better, and I’m sorry.',
     'I’ve been thinking about what happened, and I’m sorry. I’m ready to listen if you want to talk.',
     'I’m sorry. You deserved better from me, and there’s no rush to reply.',
+  ],
+  stop: [
+    'Please stop messaging me. I don’t want any further contact.',
+    'I don’t want to continue this conversation. Please don’t contact me again.',
+  ],
+  where: [
+    'Where exactly are we meeting, and what should I look out for?',
+    'Could you tell me exactly where to find you? I’d hate to wait at the wrong door.',
+  ],
+  plus_one: [
+    'Would it be all right if a friend asked to join too? No problem if not.',
+    'Is there room for one more? A friend of mine might like to come, but only if it suits you.',
   ],
   check_in: [
     'You crossed my mind today. How have you been?',

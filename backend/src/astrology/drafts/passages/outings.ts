@@ -112,4 +112,17 @@ export const INTEREST_OUTINGS = Object.fromEntries(
   Object.entries(BY_INTEREST).map(([interest, entry]) => [interest, outingOf(entry, interest as Interest)]),
 ) as Record<Interest, Outing>;
 
-export const OUTINGS: Outing[] = [...Object.values(INTEREST_OUTINGS), ...EVERYDAY.map((entry) => outingOf(entry))];
+/** Before the interests, because watching football is not playing it. */
+const MATCH: Entry = [
+  'a match on the big screen',
+  'sport',
+  20,
+  120,
+  'watch(?:ing)? (?:\\w+ ){0,3}(?:match|game|final|football|rugby)',
+];
+
+export const OUTINGS: Outing[] = [
+  outingOf(MATCH),
+  ...Object.values(INTEREST_OUTINGS),
+  ...EVERYDAY.map((entry) => outingOf(entry)),
+];
