@@ -62,7 +62,12 @@ export function StepHeader({ at, me: { email, is_staff }, onBack }: Props): Reac
       <Text variant="title">{t(`${name}.title`)}</Text>
       <Text color="secondary">{t(`${name}.lead`)}</Text>
       {is_staff && at === 0 && (
-        <Button variant="secondary" label={t('staffConsole')} onPress={() => router.push('/staff')} />
+        <Button
+          variant="secondary"
+          label={t('staffConsole')}
+          onPress={() => router.push('/staff')}
+          style={styles.staff}
+        />
       )}
     </View>
   );
@@ -74,6 +79,7 @@ const styles = StyleSheet.create({
   side: { flex: 1, flexDirection: 'row' },
   end: { justifyContent: 'flex-end' },
   signOut: { paddingHorizontal: space.md },
+  staff: { marginTop: space.md },
   track: { flexDirection: 'row', gap: 6, marginBottom: space.gutter },
   segment: { flex: 1, height: 4, borderRadius: radius.round, backgroundColor: colors.line },
   reached: { backgroundColor: colors.accent },
