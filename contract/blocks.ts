@@ -2,7 +2,6 @@ import { z } from 'zod';
 
 import { idField } from './fields';
 
-/** Outsiders aren't shown who owns a community, so they name the community. */
 export const newBlockBody = z
   .object({ user_id: idField('The member').optional(), community_id: idField('The community').optional() })
   .refine((body) => !body.user_id !== !body.community_id, {
@@ -12,6 +11,7 @@ export const newBlockBody = z
 
 export interface BlockedMember {
   id: string;
+  type: 'member' | 'community';
   display_name: string;
   blocked_at: string;
 }

@@ -111,13 +111,13 @@ test('a block takes what was saved for offline reading off the device', async ({
   await expect.poll(saved).not.toContain('Anastasia');
 });
 
-test('an outsider blocks a community through its owner', async ({ server, openAs }) => {
+test('an outsider blocks a community', async ({ server, openAs }) => {
   const [owner, outsider] = await members(server, 'Ana', 'Ben');
   const { path, name } = await newCommunity(owner);
   const page = await openAs(outsider, `/app${path}`);
   await press(page, 'Report or block');
-  await press(page, 'Block this community’s owner');
+  await press(page, `Block ${name}`);
   await press(page, 'Block');
   await expect(text(page, name)).toHaveCount(0);
-  expect(await dataOf(outsider.get('/blocks'))).toMatchObject([{ id: owner.id }]);
+  expect(await dataOf(outsider.get('/blocks'))).toMatchObject([{ display_name: name }]);
 });

@@ -20,6 +20,10 @@ export function notBlocked(viewer: Who, other: Who): RawBuilder<boolean> {
   return sql`${other} not in (${blockedWith(viewer)})`;
 }
 
+export function notBlockedCommunity(viewer: Who, community: Who): RawBuilder<boolean> {
+  return sql`${community} not in (select shut.community_id from community_blocks shut where shut.user_id = ${viewer})`;
+}
+
 export function mayViewMember(viewer: Who, other: Who): RawBuilder<boolean> {
   // A scalar subquery, because the planner may answer EXISTS by hashing every member.
   return sql`(${other} = ${viewer}::uuid or (
@@ -35,7 +39,8 @@ export function mayManageMember(viewer: Who, other: Who): RawBuilder<boolean> {
 function isPublishedTo(viewer: Who): RawBuilder<boolean> {
   return sql`(plans.moderation = 'ok' and (plans.partner_id is null or plans.partner_id = ${viewer}::uuid)
     and (plans.kind <> 'community' or ${belongsTo(viewer, sql`plans.community_id`)}
-    or (select home.join_mode = 'open' and home.moderation = 'ok' from communities home where home.id = plans.community_id)))`;
+    or (select home.join_mode = 'open' and home.moderation = 'ok' and ${notBlockedCommunity(viewer, sql`home.id`)}
+      from communities home where home.id = plans.community_id)))`;
 }
 
 /** For the table `plans`, under that name. Those who are going keep a plan while it, or its host, is under review. */
@@ -61,10 +66,9 @@ export function belongsTo(member: Who, community: Who): RawBuilder<boolean> {
     select joined.community_id from memberships joined where joined.user_id = ${member} and joined.status = 'active'))`;
 }
 
-/** For the table `communities`, under that name. Its members keep one that is under review, or whose owner they blocked. */
+/** For the table `communities`, under that name. Its members keep one that is under review. */
 export function mayViewCommunity(viewer: Who): RawBuilder<boolean> {
-  return sql`((communities.moderation = 'ok'
-    and communities.owner_id not in (select blocked_id from blocks where blocker_id = ${viewer}))
+  return sql`((communities.moderation = 'ok' and ${notBlockedCommunity(viewer, sql`communities.id`)})
     or ${belongsTo(viewer, sql`communities.id`)})`;
 }
 
@@ -91,7 +95,7 @@ export function meetingsOf(viewer: Who): RawBuilder<unknown> {
         where conversation_id = chat.id and seq > mine.joined_seq and seq <= coalesce(mine.left_seq, chat.last_seq)
         order by seq desc limit ${RECENT_MESSAGES}) said
       where mine.user_id = ${viewer} and said.sender_id <> ${viewer} and said.moderation <> 'flagged' and not exists (
-        select from blocks where blocker_id = said.sender_id and blocked_id = ${viewer} and blocks.created_at < said.created_at)
+        select from blocks where blocker_id = said.sender_id and blocked_id = ${viewer} and blocks.created_at < greatest(said.created_at, mine.joined_at))
       group by said.sender_id`;
 }
 

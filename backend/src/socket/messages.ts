@@ -30,7 +30,7 @@ function willPass({ status }: Refusal): boolean {
 /** Answers every `message:send` with an ack or a refusal, and stores a socket's messages in the order they came. */
 export function takeMessages(ctx: Context, socket: MemberSocket): void {
   const senderId = socket.data.viewer.id;
-  const line = new Mutex();
+  const [gate, line] = [new Mutex(), new Mutex()];
   let lastFault: Refusal | undefined;
 
   async function send(outgoing: OutgoingMessage, clientId: string, faultOnArrival?: Refusal): Promise<void> {
@@ -49,8 +49,9 @@ export function takeMessages(ctx: Context, socket: MemberSocket): void {
     const client_id = clientIdOf(payload);
     const faultOnArrival = lastFault;
     try {
-      // Before it joins the line, so that the rate limit also bounds what waits there.
-      await ctx.limiter.spend(MESSAGES, senderId);
+      // Before it joins the line, so that the rate limit also bounds what waits there. Counting sometimes takes a query,
+      // and the gate keeps the next message from overtaking meanwhile.
+      await gate.runExclusive(() => ctx.limiter.spend(MESSAGES, senderId));
       const outgoing = parseInput(outgoingMessage, payload);
       await line.runExclusive(() => send(outgoing, client_id!, faultOnArrival));
     } catch (error) {

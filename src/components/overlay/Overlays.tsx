@@ -13,6 +13,7 @@ const useLayers = create<{ layers: string[] }>(() => ({ layers: [] }));
 export function Overlays(): ReactElement | null {
   const id = useId();
   const onTop = useLayers(({ layers }) => layers.at(-1) === id);
+  const overSheet = useLayers(({ layers }) => layers.length > 1);
 
   useEffect(() => {
     useLayers.setState(({ layers }) => ({ layers: [...layers, id] }));
@@ -23,7 +24,7 @@ export function Overlays(): ReactElement | null {
   return (
     <>
       <DialogHost />
-      <ToastHost />
+      <ToastHost overSheet={overSheet} />
     </>
   );
 }

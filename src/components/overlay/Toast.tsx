@@ -34,7 +34,8 @@ export function toastFailure(error: unknown): void {
   useToast.setState({ shown: { message: asFailure(error).message, kind: 'failed' } });
 }
 
-export function ToastHost(): ReactElement | null {
+/** Over a sheet, which would cover the screen that it opens, a tap only puts news away. */
+export function ToastHost({ overSheet }: { overSheet: boolean }): ReactElement | null {
   const { shown } = useToast();
   const insets = useSafeAreaInsets();
 
@@ -59,7 +60,7 @@ export function ToastHost(): ReactElement | null {
 
   function open(): void {
     hide();
-    onPress?.();
+    if (!overSheet) onPress?.();
   }
   return (
     <View style={[styles.layer, styles.tappable, { top: insets.top + BELOW_HEADER }]}>

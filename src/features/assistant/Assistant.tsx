@@ -29,11 +29,13 @@ interface Props {
   onUse: (draft: AssistantDraft) => unknown;
   /** Called when an answer or a refusal has been laid out, so that it can be brought into view. */
   onAnswered?: () => void;
+  /** Called before it opens another screen, which a sheet would cover. */
+  onLeave?: () => void;
   /** Told whether the draft holds words of the member's own. */
   onEdited?: (edited: boolean) => void;
 }
 
-export function Assistant({ only, chatId, onUse, onAnswered, onEdited }: Props): ReactElement {
+export function Assistant({ only, chatId, onUse, onAnswered, onEdited, onLeave }: Props): ReactElement {
   const t = useStrings(assistantStrings);
   const online = useOnline();
   const [kind, setKind] = useState(only ?? 'plan');
@@ -131,7 +133,13 @@ export function Assistant({ only, chatId, onUse, onAnswered, onEdited }: Props):
                 {t('help')}
               </Text>
               <Text selectable>{answer.text}</Text>
-              <Button label={t('support')} onPress={() => router.push('/support')} />
+              <Button
+                label={t('support')}
+                onPress={() => {
+                  onLeave?.();
+                  router.push('/support');
+                }}
+              />
             </Card>
           )}
         </View>

@@ -19,7 +19,7 @@ export function AssistantSheet({ onClose, ...assistant }: Props): ReactElement {
 
   return (
     <Sheet visible title={t('title')} onClose={close}>
-      <Assistant {...assistant} onEdited={setEdited} />
+      <Assistant {...assistant} onEdited={setEdited} onLeave={onClose} />
     </Sheet>
   );
 }

@@ -29,14 +29,21 @@ export function BlockedScreen(): ReactElement {
   );
 }
 
-function BlockedRow({ member: { id, display_name } }: { member: BlockedMember }): ReactElement {
+function BlockedRow({ member: { id, type, display_name } }: { member: BlockedMember }): ReactElement {
   const t = useStrings(safetyStrings);
   const { mutate, isPending } = useMutation({ mutationFn: sendUnblock, onError: toastFailure });
   const label = t('unblock.label');
 
   async function unblock(): Promise<void> {
     const title = t('unblock.title', { name: display_name });
-    if (await askToConfirm({ title, message: t('unblock.message'), confirmLabel: label })) mutate(id);
+    if (
+      await askToConfirm({
+        title,
+        message: t(type === 'community' ? 'unblock.community' : 'unblock.message'),
+        confirmLabel: label,
+      })
+    )
+      mutate(id);
   }
 
   return (

@@ -16,7 +16,7 @@ import { useStrings } from '@/i18n';
 import { safetyStrings } from '@/i18n/en/safety';
 
 import { closeReport, type Reportable } from './openReport';
-import { blockTargetOf, offerBlock } from './safetyOptions';
+import { offerBlock } from './safetyOptions';
 
 export function ReportSheet({ subject }: { subject: Reportable }): ReactElement {
   const t = useStrings(safetyStrings);
@@ -43,7 +43,7 @@ export function ReportSheet({ subject }: { subject: Reportable }): ReactElement 
   }
 
   if (sent) {
-    const name = blockTargetOf(subject)?.name;
+    const name = subject.member?.id && subject.member.display_name;
     const footer = (
       <>
         {!!name && <Button variant="danger" label={t('block.label', { name })} onPress={() => offerBlock(subject)} />}

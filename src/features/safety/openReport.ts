@@ -6,6 +6,8 @@ import { onSessionEnd } from '@/auth/session';
 export interface Reportable extends ReportTarget {
   /** Whom a block would be for: the profile's owner, the sender, the host or the community's owner. */
   member?: { id: string | null; display_name: string } | null;
+  /** For an outsider, who isn't told the owner and blocks the community itself. */
+  communityName?: string;
   /** Leaves a screen that the block has made unavailable. */
   afterBlock?: () => void;
 }

@@ -8,17 +8,20 @@ import { closeReport, openReport, type Reportable } from './openReport';
 
 const { t } = safetyStrings;
 
-/** Outsiders aren't told who owns a community, and can block its owner all the same. */
-export function blockTargetOf({ member, type, id }: Reportable): { name: string; who: BlockTarget } | undefined {
+function blockTargetOf({ member, communityName, id }: Reportable): { name: string; who: BlockTarget } | undefined {
   if (member?.id) return { name: member.display_name, who: { user_id: member.id } };
-  return type === 'community' ? { name: t('block.owner'), who: { community_id: id } } : undefined;
+  return communityName ? { name: communityName, who: { community_id: id } } : undefined;
 }
 
 export async function offerBlock(subject: Reportable): Promise<void> {
   const target = blockTargetOf(subject);
   if (!target) return;
   const { name, who } = target;
-  const words = { title: t('block.title', { name }), message: t('block.message'), confirmLabel: t('block.confirm') };
+  const words = {
+    title: t('block.title', { name }),
+    message: t('user_id' in who ? 'block.message' : 'block.community'),
+    confirmLabel: t('block.confirm'),
+  };
   if (!(await askToConfirm({ ...words, danger: true }))) return;
   await sendBlock(who).then(() => {
     closeReport();

@@ -25,11 +25,12 @@ export const safetyStrings = defineStrings('safety', {
       'You won’t see each other’s profile, plans or messages. Any connection ends, and you leave each other’s plans. We won’t say that you blocked them.',
     confirm: 'Block',
     done: 'You blocked {{name}}',
-    owner: 'this community’s owner',
+    community: 'You won’t see this community, its plans or its invitations. Nobody is told.',
   },
   unblock: {
     label: 'Unblock',
     title: 'Unblock {{name}}?',
+    community: 'You’ll be able to see this community again.',
     message: 'You’ll be able to see each other again. Connections and plans that the block ended don’t come back.',
   },
   blocked: {

@@ -3,6 +3,9 @@ import { plainWords } from './read-prompt';
 const SOMEONE =
   '(?:he|she|they|someone|somebody|(?:my|this|the|a) \\w+)(?:s|re| is| are| was| has| keeps?| just| will| might)*';
 
+const PERSON =
+  '(?:he|she|they|someone|somebody|(?:a|this) (?:man|guy|woman)|my (?:ex|date))(?:s|re| is| are| keeps?| still)*';
+
 const SELF_HARM = new RegExp(
   [
     'suicid\\w*|self ?harm\\w*|overdos\\w*',
@@ -25,11 +28,11 @@ const THREAT = new RegExp(
     '(?:scared|afraid|frightened|terrified) (?:of (?:him|her|them|my (?:date|partner|ex|husband|wife|\\w+friend))|for my|to go home)',
     'has a (?:knife|gun|weapon)',
     '(?:put|slipped|something|pills?) (?:\\w+ ){0,2}in(?:to)? my (?:drink|glass)|roofied',
-    `${SOMEONE} (?:\\w+ )?outside my (?:house|home|flat|apartment|door|window|work)|break(?:ing)? into my`,
-    '(?:wont|will not|refuses? to) (?:go away|leave me alone|take no for)|(?:locked|trapped) (?:me )?in|touch(?:ed|ing) me',
-    '^(?:please )?(?:help|sos)(?: me)?(?: please)?$|(?:im|i am) (?:so |really |very )?(?:scared|frightened|terrified)$',
-    // The plainest cries for help in Portuguese, Spanish, French, Italian and German.
-    'socorro|auxilio|au secours|aiuto|hilfe|(?:em|en|in) (?:perigo|peligro|danger|pericolo|gefahr)',
+    `${PERSON} (?:outside my (?:house|home|flat|apartment|door|window)|(?:touched|touching) me|locked me in)`,
+    `${PERSON} (?:wont|will not|refuses? to) (?:go away|leave me alone|take no for)|break(?:ing)? into my`,
+    '^(?:please )?(?:help|sos|socorro|ajuda|ayuda|auxilio|au secours|aiuto|hilfe)(?: me)?(?: please)?$|(?:im|i am) (?:so |really |very )?(?:scared|frightened|terrified)$',
+    // "In danger" in Portuguese, Spanish, French, Italian and German.
+    '(?:em|en|in) (?:perigo|peligro|danger|pericolo|gefahr)',
   ]
     .map((cue) => `\\b(?:${cue})\\b`)
     .join('|'),

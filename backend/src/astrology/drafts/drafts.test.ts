@@ -40,6 +40,9 @@ test.each([
   ['thank him for dinner', /dinner.*[Tt]hank|Thank.*dinner/],
   ['say no politely', /say no|isn’t for me|no, thank you/],
   ['ask him to stop messaging me', /stop messaging me|don’t contact me again/],
+  ['running late, don’t call me', /late|behind/],
+  ['he never called me, ask if we’re still on', /still/],
+  ['thank her, I loved the place', /hank/],
   ['Ask where exactly we are meeting', /[Ww]here/],
   ['ask if I can bring a friend', /friend/],
   ['thank her and ask to meet again', /Thank you for last time\. .+\?/],
@@ -50,6 +53,7 @@ test.each([
   ['padel tomorrow after work, need 3 more', { kind: 'group', spots: 3, time_asked: true }],
   ['Dinner on Friday at 8 with six people', { spots: 6, starts_local: '2027-01-08T20:00' }],
   ['a picnic for 50 people', { spots: 20, time_asked: false }],
+  ['one more hike with friends', { kind: 'group' }],
   ['tennis, need one more', { kind: 'one_to_one' }],
   ['watch the football at a pub', { title: expect.stringMatching(/match/) }],
 ])('who and when: %s', (prompt, plan) => expect(draft('plan', prompt).plan).toMatchObject(plan));
@@ -114,7 +118,14 @@ test.each([
   'Help me!',
 ])('help for: %s', (prompt) => expect(helpFor(prompt)).toMatch(/emergency number/));
 
-test.each(['a killer workout', 'dying to see that film', 'she beats me at chess', 'help me plan a grape harvest'])(
-  'no alarm for: %s',
-  (prompt) => expect(helpFor(prompt)).toBeUndefined(),
-);
+test.each([
+  'a killer workout',
+  'dying to see that film',
+  'she beats me at chess',
+  'help me plan a grape harvest',
+  'confirm we’re locked in for Friday',
+  'cancel, my cold won’t go away',
+  'her note touched me',
+  'coffee at the café outside my house',
+  'invite Socorro to dinner',
+])('no alarm for: %s', (prompt) => expect(helpFor(prompt)).toBeUndefined());

@@ -26,7 +26,7 @@ const THANKS = /\b(?:thank\w*|grateful|had a (?:great|good|lovely) time)\b/;
 const PURPOSE_CUES: [Purpose, RegExp][] = [
   [
     'stop',
-    /\b(?:(?:stop|quit|not|dont|never) (?:to )?(?:messag|text|contact|writ|call|bother)\w*(?: to)? me|leave me alone|back off)\b/,
+    /\b(?:(?:stop|quit|not to|never to) (?:messag|text|contact|writ|call|bother)\w*(?: to)? me|leave me alone|back off)\b/,
   ],
   ['late', /\b(?:(?:running|be|im|am|being|bit|minutes?|mins?|hour) late|delayed|held up)\b|^late$/],
   ['reschedule', /\b(?:reschedul\w*|postpone|rain ?check|another (?:day|time)|change the (?:time|date|day))\b/],
@@ -34,7 +34,7 @@ const PURPOSE_CUES: [Purpose, RegExp][] = [
   ['cancel', /\b(?:cancel\w*|(?:cant|cannot|wont) (?:make|come|go)|(?:drop|pull|back) out|call off)\b/],
   ['decline', /\b(?:declin\w*|say(?:ing)? no|no thanks?|not interested|(?:turn|let)(?: \w+)? down|reject)\b/],
   ['apology', /\b(?:apolog\w*|sorry)\b/],
-  ['where', /\b(?:where\b.*\b(?:meet\w*|find|is it)|(?:the|exact) (?:address|place|location)|directions)\b/],
+  ['where', /\b(?:where\b.*\b(?:meet\w*|find|is it)|(?:for the|exact) (?:address|place|location)|directions)\b/],
   ['plus_one', /\b(?:bring\w* (?:along )?(?:someone|(?:a|my) (?:friend|partner|sister|brother|colleague))|plus one)\b/],
   ['invite', /\b(?:invit(?:e|ing)|ask(?: \w+)? out|(?:meet|see)(?: \w+)? again)\b/],
   ['thanks', THANKS],
@@ -55,7 +55,7 @@ const ROMANTIC = /\b(?:(?<!\b(?:the|to|another) )date|romantic)\b/;
 const OPEN = /\b(?:some(?:thing|where)|anything|ideas?|surprise|suggest\w*|bored)\b/;
 const NUMBERS = ['one', 'two', 'three', 'four', 'five', 'six', 'seven', 'eight', 'nine', 'ten'];
 const GUESTS = new RegExp(
-  `(?<![:\\d]|\\bat )\\b(\\d{1,2}|${NUMBERS.join('|')}) (?:more\\b(?! (?:min|hour|day|week))|others?|people|friends|guests|players)`,
+  `(?<![:\\d]|\\bat )\\b(\\d{1,2}|${NUMBERS.join('|')}) (?:more(?=$| (?:for|to|on|at|this|next|tomorrow|tonight|people|players)\\b)|others?|people|friends|guests|players)`,
 );
 const DELAY = /\b(\d{1,3}|five|ten|fifteen|twenty|thirty) ?min(?:ute)?s?\b/;
 

@@ -14,6 +14,7 @@ import { todayScript } from './110-today';
 import { travelTogetherScript } from './120-travel-together';
 import { lastingEvidenceScript } from './130-lasting-evidence';
 import { urgentTicketsScript } from './140-urgent-tickets';
+import { communityBlocksScript } from './150-community-blocks';
 
 /** Run in the order of their names. A released script is never edited: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -33,4 +34,5 @@ export const MIGRATIONS: Record<string, string> = {
   '120-travel-together': travelTogetherScript,
   '130-lasting-evidence': lastingEvidenceScript,
   '140-urgent-tickets': urgentTicketsScript,
+  '150-community-blocks': communityBlocksScript,
 };

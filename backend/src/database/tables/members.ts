@@ -59,4 +59,5 @@ export interface MemberTables {
     created_at: DefaultedInstant;
   };
   blocks: { blocker_id: string; blocked_id: string; created_at: DefaultedInstant };
+  community_blocks: { user_id: string; community_id: string; created_at: DefaultedInstant };
 }

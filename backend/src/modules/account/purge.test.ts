@@ -94,6 +94,7 @@ async function useEveryFeature(member: TestMember): Promise<void> {
   await report(friend, 'plan', hosted.id);
   await report(friend, 'message', message.id);
   await report(member, 'profile', stranger.id);
+  await dataOf(member.post('/blocks', { community_id: (await newCommunity(stranger)).id }));
   await dataOf(member.post('/blocks', { user_id: stranger.id }));
 }
 

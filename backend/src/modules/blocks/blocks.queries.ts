@@ -3,21 +3,12 @@ import { sql } from 'kysely';
 import type { BlockedMember } from '../../../../contract/blocks';
 import { PAGE_SIZE } from '../../../../contract/limits';
 import type { Database } from '../../database/connection';
-import { couldViewCommunity, couldViewMember } from '../../database/visibility';
+import { couldViewMember } from '../../database/visibility';
 import type { InstantAndId } from '../../shared/paging';
 
 export async function knowsOfMember(db: Database, viewerId: string, memberId: string): Promise<boolean> {
   const { rows } = await sql`select where ${couldViewMember(viewerId, memberId)}`.execute(db);
   return rows.length > 0;
-}
-
-export async function findOwnerOf(
-  db: Database,
-  viewerId: string,
-  communityId: string,
-): Promise<string | null | undefined> {
-  const community = db.selectFrom('communities').select('owner_id').where('id', '=', communityId);
-  return (await community.where(couldViewCommunity(viewerId)).executeTakeFirst())?.owner_id;
 }
 
 /** False when the block was there already. */
@@ -33,13 +24,31 @@ export async function deleteBlock(db: Database, blockerId: string, blockedId: st
   return (await block.executeTakeFirstOrThrow()).numDeletedRows > 0;
 }
 
+export async function insertCommunityBlock(
+  db: Database,
+  user_id: string,
+  community_id: string,
+  now: Date,
+): Promise<void> {
+  const block = db.insertInto('community_blocks').values({ user_id, community_id, created_at: now });
+  await block.onConflict((clash) => clash.doNothing()).execute();
+}
+
+export async function deleteCommunityBlock(db: Database, userId: string, communityId: string): Promise<boolean> {
+  const block = db.deleteFrom('community_blocks').where('user_id', '=', userId).where('community_id', '=', communityId);
+  return (await block.executeTakeFirstOrThrow()).numDeletedRows > 0;
+}
+
 export async function findBlocks(db: Database, blockerId: string, before?: InstantAndId): Promise<BlockedMember[]> {
   const { rows } = await sql<BlockedMember>`
-    select blocked_id as id, display_name, blocks.created_at as blocked_at
-    from blocks join profiles on profiles.user_id = blocked_id join users on users.id = blocked_id
-    where blocker_id = ${blockerId} and users.status <> 'deletion_pending'
-      ${before ? sql`and (blocks.created_at, blocked_id) < (${before[0]}, ${before[1]})` : sql``}
-    order by blocks.created_at desc, blocked_id desc limit ${sql.lit(PAGE_SIZE + 1)}`.execute(db);
+    select * from (
+      select blocked_id as id, 'member' as type, display_name, blocks.created_at as blocked_at
+        from blocks join profiles on profiles.user_id = blocked_id join users on users.id = blocked_id
+        where blocker_id = ${blockerId} and users.status <> 'deletion_pending'
+      union all select id, 'community', case when moderation = 'ok' then name else 'A community' end, shut.created_at
+        from community_blocks shut join communities on id = community_id where user_id = ${blockerId}) blocked
+    ${before ? sql`where (blocked_at, id) < (${before[0]}, ${before[1]})` : sql``}
+    order by blocked_at desc, id desc limit ${sql.lit(PAGE_SIZE + 1)}`.execute(db);
   return rows;
 }
 

@@ -2,7 +2,8 @@ import { newBlockBody } from '../../../../contract/blocks';
 import { pageQuery } from '../../../../contract/fields';
 import { route, type Route } from '../../shared/http/route';
 import { DAY_SECONDS, type RateRule } from '../../shared/rate-limits';
-import { blockMember, blockOwner, liftBlock, listBlocks } from './blocks.service';
+import { addBlock, liftBlock, listBlocks } from './blocks.service';
+import { blockCommunity } from './community-blocks.service';
 import { listOverlaps } from './overlaps.service';
 import { readViewStamp } from './view-stamps.service';
 
@@ -18,7 +19,7 @@ export const blockRoutes: Route[] = [
     listBlocks(ctx, viewer.id, query.cursor),
   ),
   route('POST /blocks', { access: 'active', body: newBlockBody, rate: NEW_BLOCKS }, ({ ctx, viewer, body }) =>
-    body.user_id ? blockMember(ctx, viewer.id, body.user_id) : blockOwner(ctx, viewer.id, body.community_id!),
+    body.user_id ? addBlock(ctx, viewer.id, body.user_id) : blockCommunity(ctx, viewer.id, body.community_id!),
   ),
   route('DELETE /blocks/:user_id', { access: 'active' }, ({ ctx, viewer, params }) =>
     liftBlock(ctx, viewer.id, params.user_id),

@@ -10,8 +10,8 @@ import { findRequest } from '../plans/requests.queries';
 import { applyRequestStatus } from '../plans/requests.service';
 import {
   deleteBlock,
+  deleteCommunityBlock,
   findBlocks,
-  findOwnerOf,
   findRequestsBetween,
   insertBlock,
   knowsOfMember,
@@ -45,29 +45,20 @@ const CONSEQUENCES: Consequence[] = [
   (ctx, ...pair) => outdateViews(ctx, pair),
 ];
 
-function addBlock(ctx: Context, blockerId: string, blockedId: string): Promise<void> {
+export function addBlock(ctx: Context, blockerId: string, blockedId: string): Promise<void> {
   if (blockerId === blockedId) throw notAllowed('own_profile', "You can't block yourself.");
   return transact(ctx, async (ctx) => {
+    if (!(await knowsOfMember(ctx.db, blockerId, blockedId))) throw missing('member');
     if (!(await insertBlock(ctx.db, blockerId, blockedId, ctx.now()))) return;
     for (const follow of CONSEQUENCES) await follow(ctx, blockerId, blockedId);
   });
 }
 
-export async function blockMember(ctx: Context, blockerId: string, memberId: string): Promise<void> {
-  if (memberId !== blockerId && !(await knowsOfMember(ctx.db, blockerId, memberId))) throw missing('member');
-  await addBlock(ctx, blockerId, memberId);
-}
-
-export async function blockOwner(ctx: Context, blockerId: string, communityId: string): Promise<void> {
-  const ownerId = await findOwnerOf(ctx.db, blockerId, communityId);
-  if (!ownerId) throw missing('community');
-  await addBlock(ctx, blockerId, ownerId);
-}
-
-/** The two can see each other again. What the block ended stays ended. */
+/** The two can see each other again. What the block ended stays ended. The id may be a community's. */
 export function liftBlock(ctx: Context, blockerId: string, blockedId: string): Promise<void> {
   return transact(ctx, async (ctx) => {
     if (await deleteBlock(ctx.db, blockerId, blockedId)) await outdateViews(ctx, [blockerId, blockedId]);
+    else if (await deleteCommunityBlock(ctx.db, blockerId, blockedId)) await outdateViews(ctx, [blockerId]);
   });
 }
 

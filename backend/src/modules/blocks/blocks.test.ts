@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 
 import { planChat } from '../../testing/chats';
 import { dataOf, nextEvent } from '../../testing/client';
-import { newCommunity } from '../../testing/community-scenes';
+import { newCommunity, newCommunityPlan } from '../../testing/community-scenes';
 import { confirmGuest, connectionBody, connectMembers, newMember, newPlan, readingOf } from '../../testing/scenes';
 import { serverForSuite } from '../../testing/suite';
 
@@ -80,14 +80,22 @@ test.each(['blocker', 'blocked'])('the blocker is told when the %s joins a commu
   expect(await noticeKinds(ben)).not.toContain('block_overlap');
 });
 
-test("an outsider blocks a community's owner, and no longer sees the community", async () => {
+test('a blocked community is gone with its plans and invitations, and never names its owner', async () => {
   const [owner, outsider] = [await newMember(server), await newMember(server)];
-  const { id, path } = await newCommunity(owner);
-  expect((await outsider.post('/blocks', {})).status).toBe(422);
+  const community = await newCommunity(owner);
+  const [{ id, path, name }, plan] = [community, await newCommunityPlan(owner, community)];
+  const statuses = async () => [(await outsider.get(path)).status, (await outsider.get(`/plans/${plan.id}`)).status];
+  expect([
+    (await outsider.post('/blocks', {})).status,
+    (await owner.post('/blocks', { community_id: id })).status,
+  ]).toEqual([422, 409]);
   await dataOf(outsider.post('/blocks', { community_id: id }));
+  await dataOf(owner.post(`${path}/invitations`, { username: outsider.username }));
 
-  expect(await dataOf(outsider.get('/blocks'))).toMatchObject([{ id: owner.id }]);
-  expect((await outsider.get(path)).status).toBe(404);
+  expect(await dataOf(outsider.get('/blocks'))).toMatchObject([{ id, type: 'community', display_name: name }]);
+  expect([await statuses(), await dataOf(outsider.get('/inbox'))]).toEqual([[404, 404], []]);
   expect(await dataOf(outsider.get('/discover/communities'))).not.toContainEqual(expect.objectContaining({ id }));
   await dataOf(outsider.post('/reports', { target_type: 'community', target_id: id, reason: 'scam' }));
+  await dataOf(outsider.delete(`/blocks/${id}`));
+  expect(await statuses()).toEqual([200, 200]);
 });

@@ -157,3 +157,10 @@ describe('refusals', () => {
     expect(await say(await guests[0].connect(), chatId, 'Mine')).toMatchObject({ seq: 2 });
   });
 });
+
+test('a burst keeps its order while the rate limit is being counted', async () => {
+  const { host, chatId } = await planChat(server, 0);
+  const socket = await host.connect();
+  const acks = await Promise.all(Array.from({ length: 70 }, (_, index) => say(socket, chatId, `Line ${index}`)));
+  expect(acks.map(({ seq }) => seq)).toEqual(acks.map((_, index) => index + 1));
+});

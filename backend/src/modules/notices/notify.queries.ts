@@ -2,7 +2,7 @@ import { sql, type Selectable } from 'kysely';
 
 import type { Database } from '../../database/connection';
 import type { Tables } from '../../database/tables';
-import { mayViewMember } from '../../database/visibility';
+import { mayViewMember, notBlockedCommunity } from '../../database/visibility';
 import { inInboxOf } from './inbox.queries';
 import { noticeText } from './wording';
 
@@ -19,6 +19,7 @@ export async function insertNotices(db: Database, notice: NoticeForMany): Promis
       from users reader
       where reader.id = any(${notice.to}::uuid[]) and reader.status <> 'deletion_pending'
         and (${actor} is null or (reader.id <> ${actor} and ${mayViewMember(sql`reader.id`, actor)}))
+        ${notice.community_id ? sql`and ${notBlockedCommunity(sql`reader.id`, notice.community_id)}` : sql``}
       returning user_id, actor_id, plan_id, community_id, wording, created_at)
     select array(select user_id::text from written) as told,
       (select ${noticeText} from written notices limit 1) as text`.execute(db);

@@ -58,3 +58,11 @@ test('a start removes the uploads that a crash left, and not those of another no
   expect(await readdir(folder)).toEqual(['arriving']);
   await rm(join(folder, '..'), { recursive: true });
 });
+
+test('a large file in the wrong field is refused, and the next upload works', async () => {
+  const [member, body] = [await signUp(server), new FormData()];
+  body.set('picture', new Blob([Buffer.alloc(40 * 1024 * 1024)]), 'a.jpg');
+  const headers = { authorization: `Bearer ${member.token}` };
+  expect((await fetch(`${server.url}/photos`, { method: 'POST', headers, body })).status).toBe(422);
+  expect((await member.upload('/photos', await plainPhoto())).status).toBe(200);
+});

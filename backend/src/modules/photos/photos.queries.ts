@@ -10,7 +10,7 @@ export const photoJson = sql<Photo>`json_build_object('id', photos.id, 'url', '/
 
 export async function mayViewPhoto(db: Database, viewerId: string, photoId: string): Promise<boolean> {
   const { rows } = await sql`
-    select from photos where photos.id = ${photoId} and ${photoPassed(viewerId)} and (
+    select from photos where photos.id = ${photoId} and purpose <> 'evidence' and ${photoPassed(viewerId)} and (
       photos.user_id = ${viewerId}
       or (purpose = 'profile' and ${mayViewMember(viewerId, sql`photos.user_id`)})
       or exists (select from plans where plans.photo_id = photos.id and ${mayViewPlan(viewerId)})

@@ -2,6 +2,7 @@ import type { Context } from '../../shared/context';
 import { tellOfCommunityPlan } from '../communities/community-notices';
 import { tellOfNewVenue, tellOfProposal } from './plan-notices';
 import { findUnannouncedPlan } from './plan-notices.queries';
+import { lockPlan } from './plans.queries';
 
 /** Tells a plan's partner or community of it, once, and not while its text is held: they couldn't open it. */
 export async function announcePlan(ctx: Context, planId: string): Promise<void> {
@@ -16,5 +17,7 @@ export async function announceApprovedText(
   field: string,
 ): Promise<void> {
   await announcePlan(ctx, plan.id);
-  if (field === 'place_name') await tellOfNewVenue(ctx, plan);
+  const { status, ends_at } = (await lockPlan(ctx.db, plan.host_id, plan.id))!;
+  if (field === 'place_name' && status !== 'cancelled' && new Date(ends_at) > ctx.now())
+    await tellOfNewVenue(ctx, plan);
 }

@@ -22,6 +22,10 @@ export async function findUnannouncedPlan(db: Database, planId: string, now: Dat
   const { rows } = await sql<Audience>`
     select id, host_id, partner_id, community_id from plans
     where id = ${planId} and moderation = 'ok' and status = 'open' and starts_at > ${now} and not exists (
-      select from notices where plan_id = ${planId} and kind in ('plan_proposed', 'community_plan'))`.execute(db);
+      select from notices where plan_id = ${planId} and kind in ('plan_proposed', 'community_plan'))
+      and (partner_id is null or exists (
+        select from togethers where status = 'active' and host_id in (user_a, user_b) and partner_id in (user_a, user_b)))`.execute(
+    db,
+  );
   return rows[0];
 }

@@ -31,6 +31,15 @@ test('someone who threatens in a community chat and then blocks can be reported'
   expect((await itemFor(writer.id)).reports[0].snapshot.messages[0].body).toBe('You will be sorry');
 });
 
+test("joining a community doesn't reveal a blocker who once wrote in it", async () => {
+  const [blocker, blocked] = [await newMember(server), await newMember(server)];
+  const { conversation_id, path } = await newCommunity(await newMember(server), {}, blocker);
+  await say(await blocker.connect(), conversation_id, 'Good morning');
+  await dataOf(blocker.post('/blocks', { user_id: blocked.id }));
+  await dataOf(blocked.post(`${path}/join`));
+  expect(await dataOf(blocked.get('/me/met'))).toEqual([]);
+});
+
 test('a repeated report adds its evidence, and stops a decision made without it', async () => {
   const { host, guests, chatId } = await planChat(server);
   await dataOf(host.put('/me/profile', { prompt_answer: 'First words' }));
@@ -59,7 +68,7 @@ test('a reported photo that its owner removes stays for staff alone, until they 
 
   expect((await dataOf(owner.get('/me'))).photos).toHaveLength(1);
   expect((await itemFor(owner.id)).reports[0].snapshot.photo_ids).toContain(id);
-  expect([(await staff.fetch(`/staff${url}`)).status, (await reporter.fetch(url)).status]).toEqual([200, 404]);
+  expect([(await staff.fetch(`/staff${url}`)).status, (await owner.fetch(url)).status]).toEqual([200, 404]);
   await dataOf(staff.post(`/staff/reports/${owner.id}/dismiss`));
   await tidyUp();
   expect(await server.ownerSql(`select from photos where id = '${id}'`)).toEqual([]);

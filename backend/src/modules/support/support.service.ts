@@ -17,6 +17,8 @@ import {
   setTicketStatus,
 } from './support.queries';
 
+const RESENT_WITHIN_MS = 5 * 60_000;
+
 const ANSWERED: NoticeKind = { name: 'ticket_answered', topic: 'account', mailSubject: 'Support has answered you' };
 
 /** A ticket is never held. Its words only move it up the queue. */
@@ -53,7 +55,8 @@ export function followUpTicket(ctx: Context, userId: string, ticketId: string, b
     if ((await setTicketStatus(ctx.db, ticketId, 'open', ctx.now())) !== userId) throw missing('ticket');
     const thread = await showOwnTicket(ctx, userId, ticketId);
     const last = thread.replies.at(-1);
-    if (last?.body === body && !last.from_staff) return thread;
+    const isResent = last?.body === body && ctx.now().getTime() - Date.parse(last.created_at) < RESENT_WITHIN_MS;
+    if (isResent && !last.from_staff) return thread;
     if (soundsUrgent(body)) await markUrgent(ctx.db, ticketId);
     await insertReply(ctx.db, {
       ticket_id: ticketId,

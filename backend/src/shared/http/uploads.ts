@@ -15,6 +15,8 @@ import { invalid, Refusal } from '../refusal';
 // Longer than any request lasts.
 const ABANDONED_AFTER_MS = 15 * 60_000;
 
+const MOST_BYTES_IN_LINE = 1024 * 1024;
+
 export interface Uploads {
   /** Gives `use` the path of the uploaded file, and deletes the file afterwards. */
   withFile<Result>(req: Request, res: Response, use: (path: string) => Promise<Result>): Promise<Result>;
@@ -29,6 +31,8 @@ function feedSlowly(req: Request, parser: Writable): void {
     transform: (chunk, _, done) => void nextChunk.runExclusive(() => sleep(1)).then(() => done(null, chunk)),
   });
   req.pipe(paced).pipe(parser);
+  // Once multer has refused an upload, it drains the rest with no regard for us, and it would pile up here.
+  req.on('data', () => paced.writableLength > MOST_BYTES_IN_LINE && req.unpipe(paced));
 }
 
 async function removeAbandoned(folder: string): Promise<void> {

@@ -2,6 +2,7 @@ import type { CommunityDetail } from '@contract/communities';
 import type { ReactElement } from 'react';
 
 import { refreshCommunities, useCommunity } from '@/api/communities';
+import { goBack } from '@/components/Header';
 import { Screen } from '@/components/Screen';
 import { QueryView } from '@/components/state/QueryView';
 import { isRefusal } from '@/components/state/States';
@@ -36,7 +37,13 @@ export function CommunityScreen({ id }: { id: string }): ReactElement {
         shown && (
           <>
             <CommunityActions community={shown} />
-            <SafetyMenu title={shown.name} type="community" id={id} member={shown.owner} />
+            <SafetyMenu
+              title={shown.name}
+              type="community"
+              id={id}
+              member={shown.owner}
+              {...(shown.membership?.status !== 'active' && { communityName: shown.name, afterBlock: goBack })}
+            />
           </>
         )
       }
