@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { mkdir, mkdtemp, readdir, rm, utimes, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, readdir, readFile, rm, utimes, writeFile } from 'node:fs/promises';
 import { request } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -32,6 +32,11 @@ test('photos are read at low priority, and again after that process dies', async
   process.kill(pid, 'SIGKILL');
   await eventually(async () => imageProcesses().every((child) => child.pid !== pid));
   expect((await member.upload('/photos', await plainPhoto())).status).toBe(200);
+});
+
+test.runIf(process.platform === 'linux')('the image process keeps to one core', async () => {
+  await dataOf((await signUp(server)).upload('/photos', await plainPhoto()));
+  expect(await readFile(`/proc/${imageProcesses()[0].pid}/status`, 'utf8')).toMatch(/^Cpus_allowed_list:\s+\d+$/m);
 });
 
 test('no original stays on disk, whether it is accepted, refused or broken off', async () => {

@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 
 import workerpool from 'workerpool';
 
+import { keepToOneCore } from './keep-to-one-core';
 import { explicitnessOf, facesIn } from './models';
 import { renditionsOf, type Renditions } from './re-encode';
 
@@ -22,4 +23,5 @@ const tasks = { readPhoto, readSelfie, explicitnessOf };
 
 export type ImageTasks = typeof tasks;
 
+keepToOneCore();
 workerpool.worker(tasks);
