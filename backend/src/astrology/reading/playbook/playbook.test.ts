@@ -134,6 +134,11 @@ describe('the passages', () => {
     expect(all.filter((passage, index) => all.indexOf(passage) !== index)).toEqual([]);
   });
 
+  it('never tell a reader what to do with someone who may be that reader', () => {
+    const order = /\b(ask|let|have|give|get|tell|send|put|make|try|watch|follow|trust|allow|show|thank) \{name\}/i;
+    expect(leaves([ROLES, OWN_LEAD_INS]).filter((passage) => order.test(passage))).toEqual([]);
+  });
+
   it.each(CATEGORIES)('come to 155–280 words for %s, whichever are chosen', (category) => {
     const wordsIn = (passage) => passage.split(' ').length;
     const total = (extreme) => {

@@ -9,15 +9,15 @@ export const SHARED_LEAD_INS: readonly string[] = [
   'Your common ground includes {interest}, so ask:',
 ];
 
-/** Stands before a quoted question on an interest that only the named reader listed. */
+/** Stands before a quoted question on an interest that only the named reader listed. Both of them read it. */
 export const OWN_LEAD_INS: readonly string[] = [
-  'Only {name} listed {interest}, so ask:',
-  'Get {name} started on {interest}:',
-  'Let {name} tell you about {interest}:',
+  'Only {name} listed {interest}, and so answers this:',
+  'A starter on {interest}, for {name} to answer:',
+  'As the expert on {interest}, {name} takes this:',
   'Here’s one for {name}, who likes {interest}:',
-  'For a way into {interest}, ask {name}:',
-  'Try {name} on the subject of {interest}:',
-  'Bring up {interest} and ask {name}:',
+  'For a way into {interest}, {name} answers:',
+  'The subject of {interest} belongs to {name}:',
+  'On the topic of {interest}, over to {name}:',
 ];
 
 /** For two profiles with no interests on them. */
