@@ -1,4 +1,4 @@
-import { dataOf, expect, newPlan, test } from './support';
+import { dataOf, expect, newMember, newPlan, readingOf, test } from './support';
 import { button, expectBubbles, faultyLine, planChat, say, sharedPlan, storedBodies, write } from './support/chat';
 
 const banner = (page) => page.getByText('Can’t reach the server. Reconnecting…');
@@ -134,4 +134,29 @@ test('after a restart offline, Discover, chats and confirmed plans can be read',
   await page.goto('/app/plans/new');
   await expect(banner(page)).toBeVisible();
   await expect(button(page, /^Publish/)).toBeDisabled();
+});
+
+test('a reading that was never opened can be read offline, with its rewritten playbook', async ({ server, openAs }) => {
+  const host = await newMember(server, { display_name: 'Ana' });
+  const guest = await newMember(server, { display_name: 'Ben' });
+  const page = await openAs(guest, '/app/discover');
+  await expect(page.getByRole('tab', { name: 'Chats' })).toBeVisible();
+  const saved = () => page.evaluate(() => localStorage['local-plans.queries']);
+
+  const { plan, path } = await sharedPlan(host, guest);
+  const { id } = await readingOf(guest, plan.id);
+  const lastAdvice = async () => (await dataOf(guest.get(`/readings/${id}`))).playbook.at(-1).text;
+  const forCoffee = await lastAdvice();
+  await expect.poll(saved).toContain(forCoffee);
+  await dataOf(host.patch(`/plans/${plan.id}`, { category: 'games' }));
+  await expect.poll(lastAdvice).not.toBe(forCoffee);
+  const forGames = await lastAdvice();
+  for (const text of [forGames, 'What you bring']) await expect.poll(saved).toContain(text);
+
+  (await faultyLine(page)).down = true;
+  await page.goto(path);
+  await expect(banner(page)).toBeVisible();
+  await page.getByRole('link', { name: /with Ana/ }).click();
+  await expect(page.getByText(forGames)).toBeAttached();
+  await expect(page.getByRole('heading', { name: 'What you bring' })).toBeVisible();
 });

@@ -3,13 +3,11 @@ import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/r
 
 import { api } from './client';
 import { discoverKey } from './discover';
-import { queryClient } from './queryClient';
+import { queryClient, SAVED_COPY_FRESH_MS } from './queryClient';
 import { usePages, type PagesQuery } from './usePages';
 
 export type PlanPeriod = 'upcoming' | 'past';
 export type RequestMove = 'confirm' | 'decline' | 'remove' | 'withdraw';
-
-const SAVED_COPY_FRESH_MS = 60_000;
 
 const ownPlansKey = ['own-plans'] as const;
 const planKey = (id: string): string[] => ['plan', id];

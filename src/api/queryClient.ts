@@ -12,6 +12,9 @@ declare module '@tanstack/react-query' {
   }
 }
 
+/** What is saved ahead for offline use isn't fetched again sooner than this. */
+export const SAVED_COPY_FRESH_MS = 60_000;
+
 // Calls are always tried and never parked, so a screen can say that it is offline and no write happens late.
 export const queryClient = new QueryClient({
   queryCache: new QueryCache({

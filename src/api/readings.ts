@@ -1,19 +1,58 @@
 import { READING_LIMITS } from '@contract/limits';
 import type { Reading, ReadingSide, ReadingSummary, SideChangeBody } from '@contract/readings';
-import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useServerEvent } from '@/realtime/events';
 
 import { api } from './client';
 import type { RequestFailure } from './failure';
-import { queryClient } from './queryClient';
-import { usePages, type PagesQuery } from './usePages';
+import { queryClient, SAVED_COPY_FRESH_MS } from './queryClient';
+import { pagesQuery, usePages, type PagesOptions, type PagesQuery } from './usePages';
 
 const LISTS = ['readings', 'list'] as const;
 const readingKey = (id: string): string[] => ['readings', 'one', id];
 const sideKey = (id: string): string[] => ['readings', 'side', id];
-const sidePath = ({ id, me }: Reading): string => `/readings/${id}/sides/${me.id}`;
+const sidePath = ({ id, me }: Reading | ReadingSummary): string => `/readings/${id}/sides/${me.id}`;
+
+function listOptions(planId?: string): PagesOptions {
+  return { queryKey: LISTS, path: '/readings', params: planId ? { plan_id: planId } : undefined, persist: true };
+}
+
+function readingQuery(id: string): UseQueryOptions<Reading> {
+  return {
+    queryKey: readingKey(id),
+    queryFn: () => api.get<Reading>(`/readings/${encodeURIComponent(id)}`),
+    meta: { persist: true },
+  };
+}
+
+function sideQuery(reading: Reading | ReadingSummary): UseQueryOptions<ReadingSide> {
+  return {
+    queryKey: sideKey(reading.id),
+    queryFn: () => api.get<ReadingSide>(sidePath(reading)),
+    meta: { persist: true },
+  };
+}
+
+/** With the list by which its plan and chat link to it. */
+export function saveReadingForOffline(reading: ReadingSummary): void {
+  const staleTime = SAVED_COPY_FRESH_MS;
+  void queryClient.prefetchQuery({ ...readingQuery(reading.id), staleTime });
+  void queryClient.prefetchQuery({ ...sideQuery(reading), staleTime });
+  void queryClient.prefetchInfiniteQuery({ ...pagesQuery(listOptions(reading.plan_id)), staleTime });
+}
+
+export function outdateSavedReading(id: string): void {
+  for (const queryKey of [readingKey(id), sideKey(id), LISTS])
+    void queryClient.invalidateQueries({ queryKey, type: 'inactive', refetchType: 'none' });
+}
 
 /** Polls while a reading brews. The socket ends the wait sooner, and also tells of a rewritten playbook. */
 function useReadingNews(refetch: () => unknown, brewing: boolean, onlyId?: string): void {
@@ -26,18 +65,13 @@ function useReadingNews(refetch: () => unknown, brewing: boolean, onlyId?: strin
 }
 
 export function useReadingList(planId?: string): PagesQuery<ReadingSummary> {
-  const params = planId ? { plan_id: planId } : undefined;
-  const query = usePages<ReadingSummary>({ queryKey: LISTS, path: '/readings', params, persist: true });
+  const query = usePages<ReadingSummary>(listOptions(planId));
   useReadingNews(query.refetch, !!query.data?.some(({ status }) => status === 'queued'));
   return query;
 }
 
 export function useReading(id: string): UseQueryResult<Reading> {
-  const query = useQuery({
-    queryKey: readingKey(id),
-    queryFn: () => api.get<Reading>(`/readings/${encodeURIComponent(id)}`),
-    meta: { persist: true },
-  });
+  const query = useQuery(readingQuery(id));
   useReadingNews(query.refetch, query.data?.status === 'queued', id);
   return query;
 }
@@ -51,11 +85,7 @@ export function useReadingRetry(id: string): UseMutationResult<unknown, RequestF
 }
 
 export function useReadingSide(reading: Reading): UseQueryResult<ReadingSide> {
-  return useQuery({
-    queryKey: sideKey(reading.id),
-    queryFn: () => api.get<ReadingSide>(sidePath(reading)),
-    meta: { persist: true },
-  });
+  return useQuery(sideQuery(reading));
 }
 
 export function useSideChange(reading: Reading): UseMutationResult<ReadingSide, RequestFailure, SideChangeBody> {

@@ -9,6 +9,7 @@ import { Screen } from '@/components/Screen';
 import { ErrorState, LoadingState } from '@/components/state/States';
 import { ChatSync } from '@/features/chat/ChatSync';
 import { NoticeSync } from '@/features/inbox/NoticeSync';
+import { ReadingSync } from '@/features/reading/ReadingSync';
 import { SafetySync } from '@/features/safety/SafetySync';
 import { useStrings } from '@/i18n';
 import { commonStrings } from '@/i18n/en/common';
@@ -34,6 +35,7 @@ export function MemberGate(): ReactElement {
     return (
       <>
         <ChatSync />
+        <ReadingSync />
         <SafetySync />
         <NoticeSync />
         <Stack screenOptions={{ headerShown: false }} />
