@@ -10,11 +10,34 @@ import {
 } from './support/sign-up';
 
 const NAMED = { display_name: 'Ana', username: 'ana' };
+const keptOnDevice = (page) => page.evaluate(() => JSON.stringify(localStorage));
 
 test('acceptance 1: a 17-year-old is refused, and no account exists', async ({ page, server }) => {
   await signInAsNew(page, 'young@example.com', `${new Date().getFullYear() - 17}-01-01`);
   await expect(page.getByText('Local Plans is for adults')).toBeVisible();
   expect(await server.ownerSql('select id from users union all select user_id from profiles')).toEqual([]);
+  expect(await keptOnDevice(page)).not.toContain('young@example.com');
+});
+
+test('a reload while fetching the code comes back to the code, for as long as it is good', async ({ page, server }) => {
+  await newMember(server, { email: 'ana@example.com' });
+  await page.goto('/app/sign-in');
+  await textbox(page, 'E-mail').fill('late@example.com');
+  await press(page, 'Send code');
+  await expect(textbox(page, 'Code')).toBeVisible();
+
+  await page.clock.setSystemTime(Date.now() + 11 * 60_000);
+  await page.reload();
+  await expect.poll(() => keptOnDevice(page)).not.toContain('late@example.com');
+  await textbox(page, 'E-mail').fill('ana@example.com');
+  await press(page, 'Send code');
+  await expect(textbox(page, 'Code')).toBeVisible();
+
+  await page.reload();
+  await expect(page.getByText(/ana@example\.com/)).toBeVisible();
+  await textbox(page, 'Code').fill('000000');
+  await expect(page).toHaveURL(/\/app\/discover$/);
+  expect(await keptOnDevice(page)).not.toContain('sent-code');
 });
 
 test('a new member signs up through the screens, with every optional sign left off', async ({ page, server }) => {

@@ -4,6 +4,7 @@ import { TextField } from '@/components/form/TextField';
 import { useStrings } from '@/i18n';
 import { signInStrings } from '@/i18n/en/sign-in';
 
+import { resendTimeOf } from './sentCode';
 import { objectionIn, Step } from './Step';
 import type { SignInFlow } from './useSignIn';
 
@@ -15,7 +16,7 @@ export function EmailStep({ email, sent, busy, failure, edit, sendCode }: SignIn
   function submit(): void {
     setSubmitted(true);
     // After a look back at the address, the code that was just sent still stands.
-    if (sent?.to === address && Date.now() < sent.resendAt) edit({ step: 'code' });
+    if (sent?.to === address && Date.now() < resendTimeOf(sent)) edit({ step: 'code' });
     else if (address) void sendCode();
   }
 
