@@ -78,8 +78,8 @@ export async function startServer(settings: Settings, now = (): Date => new Date
     await ctx.io.close();
     clearTimeout(cutOff);
     await ctx.jobs.stop();
-    await ctx.images.stop();
-    ctx.uploads.stop();
+    ctx.images.stop();
+    await ctx.uploads.stop();
     await leaveOtherNodes();
     await close();
   }

@@ -23,15 +23,64 @@ function imageProcesses() {
     .map(([pid, , nice]) => ({ pid, nice }));
 }
 
-test('photos are read at low priority, and again after that process dies', async () => {
-  const member = await signUp(server);
-  await dataOf(member.upload('/photos', await plainPhoto()));
-  const [{ pid, nice }] = imageProcesses();
-  expect(nice).toBeGreaterThanOrEqual(10);
+/** The member's photo has been screened, so the process has nothing to do. */
+async function idleImageProcess(member) {
+  const { id } = await dataOf(member.upload('/photos', await plainPhoto()));
+  await eventually(
+    async () => (await server.ownerSql(`select from photos where id = '${id}' and moderation = 'approved'`)).length,
+  );
+  return imageProcesses()[0];
+}
 
+async function kill({ pid }) {
   process.kill(pid, 'SIGKILL');
   await eventually(async () => imageProcesses().every((child) => child.pid !== pid));
+}
+
+function halfSentUpload({ token }) {
+  const headers = { authorization: `Bearer ${token}`, 'content-type': 'multipart/form-data; boundary=x' };
+  const upload = request(`${server.url}/photos`, { method: 'POST', headers }).on('error', () => {});
+  upload.write(`--x\r\ncontent-disposition: form-data; name="file"; filename="a.jpg"\r\n\r\n${'a'.repeat(9999)}`);
+  return upload;
+}
+
+test('photos are read at low priority, and again after that process dies', async () => {
+  const member = await signUp(server);
+  const child = await idleImageProcess(member);
+  expect(child.nice).toBeGreaterThanOrEqual(10);
+  await kill(child);
   expect((await member.upload('/photos', await plainPhoto())).status).toBe(200);
+});
+
+test('an upload outlives a signal that ends the image process under it', async () => {
+  const member = await signUp(server);
+  const child = await idleImageProcess(member);
+  process.kill(child.pid, 'SIGSTOP');
+  const answer = member.upload('/photos', await plainPhoto());
+  await eventually(async () => (await incoming()).length === 1);
+  await kill(child);
+  expect((await answer).status).toBe(200);
+});
+
+test('the server stops after its image process has died', async () => {
+  const member = await signUp(server);
+  await kill(await idleImageProcess(member));
+  await server.restart(async () => expect(imageProcesses()).toEqual([]));
+  expect((await member.get('/me')).status).toBe(200);
+});
+
+test('a stop leaves no original and no process, with uploads arriving, waiting and stuck', async () => {
+  const member = await signUp(server);
+  process.kill((await idleImageProcess(member)).pid, 'SIGSTOP');
+  const photo = await plainPhoto();
+  for (let count = 0; count < 3; count++) member.upload('/photos', photo).catch(() => {});
+  halfSentUpload(member);
+  await eventually(async () => (await incoming()).length === 4);
+
+  await server.restart(async () => {
+    expect(await incoming()).toEqual([]);
+    await eventually(async () => imageProcesses().length === 0);
+  });
 });
 
 test.runIf(process.platform === 'linux')('the image process keeps to one core', async () => {
@@ -46,9 +95,7 @@ test('no original stays on disk, whether it is accepted, refused or broken off',
     expect(await incoming()).toEqual([]);
   }
 
-  const headers = { authorization: `Bearer ${member.token}`, 'content-type': 'multipart/form-data; boundary=x' };
-  const halfSent = request(`${server.url}/photos`, { method: 'POST', headers }).on('error', () => {});
-  halfSent.write(`--x\r\ncontent-disposition: form-data; name="file"; filename="a.jpg"\r\n\r\n${'a'.repeat(9999)}`);
+  const halfSent = halfSentUpload(member);
   await eventually(async () => (await incoming()).length === 1);
   halfSent.destroy();
   await eventually(async () => (await incoming()).length === 0);
@@ -59,7 +106,7 @@ test('a start removes the uploads that a crash left, and not those of another no
   await mkdir(folder);
   for (const name of ['old', 'arriving']) await writeFile(join(folder, name), '');
   await utimes(join(folder, 'old'), 0, 0);
-  (await openUploads(join(folder, '..'), server.ctx.log)).stop();
+  await (await openUploads(join(folder, '..'), server.ctx.log)).stop();
   expect(await readdir(folder)).toEqual(['arriving']);
   await rm(join(folder, '..'), { recursive: true });
 });

@@ -20,7 +20,8 @@ const MOST_BYTES_IN_LINE = 1024 * 1024;
 export interface Uploads {
   /** Gives `use` the path of the uploaded file, and deletes the file afterwards. */
   withFile<Result>(req: Request, res: Response, use: (path: string) => Promise<Result>): Promise<Result>;
-  stop(): void;
+  /** Waits until the uploads in hand have ended, and so left no file. */
+  stop(): Promise<void>;
 }
 
 const nextChunk = new Mutex();
@@ -58,18 +59,29 @@ export async function openUploads(dataDir: string, log: Logger): Promise<Uploads
   const parse = promisify(multer(options).single('file'));
   const noFile = (): Refusal => invalid('file', 'Send one photo as multipart form data, in the field "file".');
 
+  const inHand = new Set<Promise<unknown>>();
+
+  const receive: Uploads['withFile'] = async (req, res, use) => {
+    await parse(req, res).catch((error: NodeJS.ErrnoException) => {
+      // Our own disk failing is no fault of the file.
+      if (error.syscall === 'open' || error.syscall === 'write') throw error;
+      if (error.code !== 'LIMIT_FILE_SIZE') throw noFile();
+      throw new Refusal(413, 'too_large', `The photo is larger than ${UPLOAD_LIMITS.megabytes} MB.`);
+    });
+    if (!req.file) throw noFile();
+    const { path } = req.file;
+    return use(path).finally(() => rm(path, { force: true }));
+  };
+
   return {
-    async withFile(req, res, use) {
-      await parse(req, res).catch((error: NodeJS.ErrnoException) => {
-        // Our own disk failing is no fault of the file.
-        if (error.syscall === 'open' || error.syscall === 'write') throw error;
-        if (error.code !== 'LIMIT_FILE_SIZE') throw noFile();
-        throw new Refusal(413, 'too_large', `The photo is larger than ${UPLOAD_LIMITS.megabytes} MB.`);
-      });
-      if (!req.file) throw noFile();
-      const { path } = req.file;
-      return use(path).finally(() => rm(path, { force: true }));
+    withFile(req, res, use) {
+      const upload = receive(req, res, use);
+      inHand.add(upload);
+      return upload.finally(() => inHand.delete(upload));
     },
-    stop: () => clearInterval(sweeper),
+    async stop() {
+      clearInterval(sweeper);
+      await Promise.allSettled(inHand);
+    },
   };
 }
