@@ -36,10 +36,11 @@ export function mayManageMember(viewer: Who, other: Who): RawBuilder<boolean> {
 }
 
 /** For the table `plans`, under that name. A plan for two is for the partner, and a community's for its members unless anyone may join. */
-function isPublishedTo(viewer: Who): RawBuilder<boolean> {
+function isPublishedTo(viewer: Who, { blocksAside = false } = {}): RawBuilder<boolean> {
+  const unblocked = blocksAside ? sql`` : sql`and ${notBlockedCommunity(viewer, sql`home.id`)}`;
   return sql`(plans.moderation = 'ok' and (plans.partner_id is null or plans.partner_id = ${viewer}::uuid)
     and (plans.kind <> 'community' or ${belongsTo(viewer, sql`plans.community_id`)}
-    or (select home.join_mode = 'open' and home.moderation = 'ok' and ${notBlockedCommunity(viewer, sql`home.id`)}
+    or (select home.join_mode = 'open' and home.moderation = 'ok' ${unblocked}
       from communities home where home.id = plans.community_id)))`;
 }
 
@@ -109,7 +110,7 @@ export function couldViewMember(viewer: Who, other: Who): RawBuilder<boolean> {
 
 /** For the table `plans`, under that name. */
 export function couldViewPlan(viewer: Who): RawBuilder<boolean> {
-  return sql`(((select host.listed from users host where host.id = plans.host_id) and ${isPublishedTo(viewer)})
+  return sql`(((select host.listed from users host where host.id = plans.host_id) and ${isPublishedTo(viewer, { blocksAside: true })})
     or exists (select from plan_requests asked where asked.plan_id = plans.id and asked.user_id = ${viewer}))`;
 }
 

@@ -16,7 +16,7 @@ import { useStrings } from '@/i18n';
 import { safetyStrings } from '@/i18n/en/safety';
 
 import { closeReport, type Reportable } from './openReport';
-import { offerBlock } from './safetyOptions';
+import { blockTargetOf, offerBlock } from './safetyOptions';
 
 export function ReportSheet({ subject }: { subject: Reportable }): ReactElement {
   const t = useStrings(safetyStrings);
@@ -43,7 +43,7 @@ export function ReportSheet({ subject }: { subject: Reportable }): ReactElement 
   }
 
   if (sent) {
-    const name = subject.member?.id && subject.member.display_name;
+    const name = blockTargetOf(subject)?.name;
     const footer = (
       <>
         {!!name && <Button variant="danger" label={t('block.label', { name })} onPress={() => offerBlock(subject)} />}
@@ -53,7 +53,7 @@ export function ReportSheet({ subject }: { subject: Reportable }): ReactElement 
     return (
       <Sheet visible title={t('report.sent')} onClose={closeReport} footer={footer}>
         <Text>
-          {t('report.thanks')} {!!name && t('report.offer', { name })}
+          {t('report.thanks')} {!!name && t(subject.member?.id ? 'report.offer' : 'report.offerCommunity', { name })}
         </Text>
         {emergency}
       </Sheet>

@@ -8,7 +8,11 @@ import { closeReport, openReport, type Reportable } from './openReport';
 
 const { t } = safetyStrings;
 
-function blockTargetOf({ member, communityName, id }: Reportable): { name: string; who: BlockTarget } | undefined {
+export function blockTargetOf({
+  member,
+  communityName,
+  id,
+}: Reportable): { name: string; who: BlockTarget } | undefined {
   if (member?.id) return { name: member.display_name, who: { user_id: member.id } };
   return communityName ? { name: communityName, who: { community_id: id } } : undefined;
 }

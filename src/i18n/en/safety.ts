@@ -16,6 +16,7 @@ export const safetyStrings = defineStrings('safety', {
     sent: 'Report sent',
     thanks: 'Thank you. Our staff will look at it.',
     offer: 'You can also block {{name}}, so that you no longer see each other.',
+    offerCommunity: 'You can also block {{name}}, so that you no longer see it.',
     done: 'Done',
   },
   block: {

@@ -15,6 +15,7 @@ import { travelTogetherScript } from './120-travel-together';
 import { lastingEvidenceScript } from './130-lasting-evidence';
 import { urgentTicketsScript } from './140-urgent-tickets';
 import { communityBlocksScript } from './150-community-blocks';
+import { blockedNamesScript } from './160-blocked-names';
 
 /** Run in the order of their names. A released script is never edited: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -35,4 +36,5 @@ export const MIGRATIONS: Record<string, string> = {
   '130-lasting-evidence': lastingEvidenceScript,
   '140-urgent-tickets': urgentTicketsScript,
   '150-community-blocks': communityBlocksScript,
+  '160-blocked-names': blockedNamesScript,
 };

@@ -58,6 +58,6 @@ export interface MemberTables {
     moderation: Generated<PhotoModeration>;
     created_at: DefaultedInstant;
   };
-  blocks: { blocker_id: string; blocked_id: string; created_at: DefaultedInstant };
-  community_blocks: { user_id: string; community_id: string; created_at: DefaultedInstant };
+  blocks: { blocker_id: string; blocked_id: string; known_as: string; created_at: DefaultedInstant };
+  community_blocks: { user_id: string; community_id: string; known_as: string; created_at: DefaultedInstant };
 }

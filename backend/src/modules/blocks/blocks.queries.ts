@@ -1,9 +1,10 @@
-import { sql } from 'kysely';
+import { sql, type Insertable } from 'kysely';
 
 import type { BlockedMember } from '../../../../contract/blocks';
 import { PAGE_SIZE } from '../../../../contract/limits';
 import type { Database } from '../../database/connection';
-import { couldViewMember } from '../../database/visibility';
+import type { Tables } from '../../database/tables';
+import { couldViewCommunity, couldViewMember } from '../../database/visibility';
 import type { InstantAndId } from '../../shared/paging';
 
 export async function knowsOfMember(db: Database, viewerId: string, memberId: string): Promise<boolean> {
@@ -14,7 +15,8 @@ export async function knowsOfMember(db: Database, viewerId: string, memberId: st
 /** False when the block was there already. */
 export async function insertBlock(db: Database, blockerId: string, blockedId: string, now: Date): Promise<boolean> {
   const { rows } = await sql`
-    insert into blocks (blocker_id, blocked_id, created_at) values (${blockerId}, ${blockedId}, ${now})
+    insert into blocks (blocker_id, blocked_id, created_at, known_as)
+    select ${blockerId}, user_id, ${now}, coalesce(display_name, 'A member') from profiles where user_id = ${blockedId}
     on conflict do nothing returning blocked_id`.execute(db);
   return rows.length > 0;
 }
@@ -24,14 +26,21 @@ export async function deleteBlock(db: Database, blockerId: string, blockedId: st
   return (await block.executeTakeFirstOrThrow()).numDeletedRows > 0;
 }
 
-export async function insertCommunityBlock(
-  db: Database,
-  user_id: string,
-  community_id: string,
-  now: Date,
-): Promise<void> {
-  const block = db.insertInto('community_blocks').values({ user_id, community_id, created_at: now });
-  await block.onConflict((clash) => clash.doNothing()).execute();
+/** One that is under review can still be blocked by whoever reported it or was invited to it. */
+export async function knowsOfCommunity(db: Database, viewerId: string, communityId: string): Promise<boolean> {
+  const { rows } = await sql`
+    select from communities where id = ${communityId} and (${couldViewCommunity(viewerId)}
+      or exists (select from memberships where community_id = ${communityId} and user_id = ${viewerId})
+      or exists (select from reports where reporter_id = ${viewerId} and target_id = ${communityId}))`.execute(db);
+  return rows.length > 0;
+}
+
+export async function insertCommunityBlock(db: Database, block: Insertable<Tables['community_blocks']>): Promise<void> {
+  await db
+    .insertInto('community_blocks')
+    .values(block)
+    .onConflict((clash) => clash.doNothing())
+    .execute();
 }
 
 export async function deleteCommunityBlock(db: Database, userId: string, communityId: string): Promise<boolean> {
@@ -42,11 +51,10 @@ export async function deleteCommunityBlock(db: Database, userId: string, communi
 export async function findBlocks(db: Database, blockerId: string, before?: InstantAndId): Promise<BlockedMember[]> {
   const { rows } = await sql<BlockedMember>`
     select * from (
-      select blocked_id as id, 'member' as type, display_name, blocks.created_at as blocked_at
-        from blocks join profiles on profiles.user_id = blocked_id join users on users.id = blocked_id
+      select blocked_id as id, 'member' as type, known_as as display_name, blocks.created_at as blocked_at
+        from blocks join users on users.id = blocked_id
         where blocker_id = ${blockerId} and users.status <> 'deletion_pending'
-      union all select id, 'community', case when moderation = 'ok' then name else 'A community' end, shut.created_at
-        from community_blocks shut join communities on id = community_id where user_id = ${blockerId}) blocked
+      union all select community_id, 'community', known_as, created_at from community_blocks where user_id = ${blockerId}) blocked
     ${before ? sql`where (blocked_at, id) < (${before[0]}, ${before[1]})` : sql``}
     order by blocked_at desc, id desc limit ${sql.lit(PAGE_SIZE + 1)}`.execute(db);
   return rows;

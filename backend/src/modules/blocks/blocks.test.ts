@@ -11,6 +11,8 @@ import { serverForSuite } from '../../testing/suite';
 const server = serverForSuite();
 const named = (...names: string[]) => Promise.all(names.map((display_name) => newMember(server, { display_name })));
 const block = (blocker, blocked) => dataOf(blocker.post('/blocks', { user_id: blocked.id }));
+const report = (member, target_type, target_id) =>
+  dataOf(member.post('/reports', { target_type, target_id, reason: 'scam' }));
 const noticeKinds = async (member) => (await dataOf(member.get('/inbox'))).map(({ kind }) => kind);
 
 test('a block hides profile, photo, reading and chat both ways, and frees the spot with a nameless notice', async () => {
@@ -95,7 +97,30 @@ test('a blocked community is gone with its plans and invitations, and never name
   expect(await dataOf(outsider.get('/blocks'))).toMatchObject([{ id, type: 'community', display_name: name }]);
   expect([await statuses(), await dataOf(outsider.get('/inbox'))]).toEqual([[404, 404], []]);
   expect(await dataOf(outsider.get('/discover/communities'))).not.toContainEqual(expect.objectContaining({ id }));
-  await dataOf(outsider.post('/reports', { target_type: 'community', target_id: id, reason: 'scam' }));
+  await report(outsider, 'community', id);
+  await report(outsider, 'plan', plan.id);
   await dataOf(outsider.delete(`/blocks/${id}`));
   expect(await statuses()).toEqual([200, 200]);
+});
+
+test('neither a member nor a community reaches its blocker by taking a new name', async () => {
+  const [owner, ana, ben] = await named('Olu', 'Ana', 'Ben');
+  const { id, path, name } = await newCommunity(owner);
+  await dataOf(owner.post(`${path}/invitations`, { username: ana.username }));
+  expect(await dataOf(ana.get('/inbox'))).toHaveLength(1);
+  await dataOf(ana.post('/blocks', { community_id: id }));
+  await block(ana, ben);
+  await dataOf(owner.patch(path, { name: 'Hello again Ana' }));
+  await dataOf(ben.put('/me/profile', { display_name: 'Call me Ana' }));
+
+  expect(await dataOf(ana.get('/inbox'))).toEqual([]);
+  expect((await dataOf(ana.get('/blocks'))).map((row) => row.display_name)).toEqual(['Ben', name]);
+});
+
+test('a community under review can be blocked by its reporters, and is missing to a stranger', async () => {
+  const [owner, stranger, ...reporters] = await named('Olu', 'Sam', 'Ana', 'Ben', 'Cai');
+  const { id } = await newCommunity(owner);
+  for (const reporter of reporters) await report(reporter, 'community', id);
+  const statusFor = async (member) => (await member.post('/blocks', { community_id: id })).status;
+  expect([await statusFor(reporters[2]), await statusFor(stranger)]).toEqual([200, 404]);
 });

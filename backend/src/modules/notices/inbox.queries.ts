@@ -4,13 +4,14 @@ import { PAGE_SIZE } from '../../../../contract/limits';
 import type { Notice, ReadThroughBody, UnreadNotices } from '../../../../contract/notices';
 import { MOST_UNREAD_COUNTED } from '../../../../contract/notices-limits';
 import type { Database } from '../../database/connection';
-import { mayViewMember } from '../../database/visibility';
+import { mayViewMember, notBlockedCommunity } from '../../database/visibility';
 import { memberCard } from '../profiles/member-card';
 import { noticeText } from './wording';
 
 /** For the table `notices`, under that name. */
 export function inInboxOf(member: string): RawBuilder<boolean> {
-  return sql`(notices.user_id = ${member} and (notices.actor_id is null or ${mayViewMember(member, sql`notices.actor_id`)}))`;
+  return sql`(notices.user_id = ${member} and (notices.actor_id is null or ${mayViewMember(member, sql`notices.actor_id`)})
+    and (notices.community_id is null or ${notBlockedCommunity(member, sql`notices.community_id`)}))`;
 }
 
 /** Newest first. `before` is the `seq` that ended the page before. */

@@ -72,7 +72,7 @@ export async function placePhotos(db: Database, ids: string[]): Promise<void> {
 /** Uploaded for a form that was never saved, since replaced, or kept for a report. */
 export async function findUnusedPhotos(db: Database, uploadedBefore: Date): Promise<string[]> {
   const { rows } = await sql<{ id: string }>`
-    select id from photos where purpose in ('plan', 'cover', 'evidence') and created_at < ${uploadedBefore}
+    select id from photos where (purpose = 'evidence' or (purpose in ('plan', 'cover') and created_at < ${uploadedBefore}))
       and not exists (select from plans where plans.photo_id = photos.id)
       and not exists (select from communities where communities.cover_id = photos.id)`.execute(db);
   return rows.map(({ id }) => id);
