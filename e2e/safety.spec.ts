@@ -37,7 +37,7 @@ test("check 6: a blocker's profile, plans and chat leave the other's open app, u
   for (const trace of traces) await expect(trace).toHaveCount(0);
 
   await blocker.goto('/app/settings');
-  await press(blocker, /Blocked members/);
+  await press(blocker, /Blocked list/);
   await press(blocker, 'Unblock');
   await blocker.getByRole('dialog').getByRole('button', { name: 'Unblock', exact: true }).click();
   await expect(text(blocker, 'Nobody is blocked')).toBeVisible();

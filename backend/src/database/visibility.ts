@@ -118,5 +118,7 @@ export function couldViewPlan(viewer: Who): RawBuilder<boolean> {
 export function couldViewCommunity(viewer: Who): RawBuilder<boolean> {
   return sql`(communities.moderation = 'ok' or exists (
     select from conversations chat join conversation_members seat on seat.conversation_id = chat.id
-    where chat.community_id = communities.id and seat.user_id = ${viewer}))`;
+    where chat.community_id = communities.id and seat.user_id = ${viewer})
+    or exists (select from memberships asked where asked.community_id = communities.id and asked.user_id = ${viewer})
+    or exists (select from reports filed where filed.reporter_id = ${viewer} and filed.target_id = communities.id))`;
 }

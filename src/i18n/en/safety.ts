@@ -35,7 +35,7 @@ export const safetyStrings = defineStrings('safety', {
     message: 'You’ll be able to see each other again. Connections and plans that the block ended don’t come back.',
   },
   blocked: {
-    title: 'Blocked members',
+    title: 'Blocked list',
     emptyTitle: 'Nobody is blocked',
     emptyMessage: 'You can block someone from the menu on their profile.',
   },

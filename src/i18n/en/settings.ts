@@ -8,7 +8,7 @@ export const settingsStrings = defineStrings('settings', {
     signs: 'Your signs',
     support: 'Support',
     notifications: 'Notifications',
-    blocked: 'Blocked members',
+    blocked: 'Blocked list',
   },
   signOut: {
     label: 'Sign out',

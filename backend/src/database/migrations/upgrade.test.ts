@@ -7,8 +7,8 @@ const LAST_OF_FIRST_RELEASE = '120-travel-together';
 
 const STORED = `
   insert into users (email) values ('host@example.com'), ('guest@example.com');
-  insert into profiles (user_id, display_name, birth_date, sun_sign) select id, split_part(email, '@', 1), '1990-08-01', 'leo' from users;
-  insert into blocks select host.id, guest.id from users host, users guest where host.email like 'host%' and guest.email like 'guest%';
+  insert into profiles (user_id, display_name, birth_date, sun_sign) select id, nullif(split_part(email, '@', 1), 'host'), '1990-08-01', 'leo' from users;
+  insert into blocks select host.id, guest.id from users host, users guest where host.id <> guest.id;
   insert into photos (id, user_id, purpose) select gen_random_uuid(), id, 'profile' from users;
   insert into plans (host_id, kind, title, category, starts_at, ends_at, timezone, place_id, area_name, area_geohash5, place_name, spots)
     select id, 'one_to_one', email, 'coffee', now(), now() + '1 hour', 'UTC', 1, 'Lisbon', 'eycs2', 'The kiosk', 1 from users;
@@ -37,6 +37,7 @@ test('what the first release stored is whole after the later migrations', async 
   expect(await everything()).toMatchObject(before);
   const left = await db.query('select title from conversations join plans on plans.id = plan_id where had_leaver');
   expect(left.rows).toEqual([{ title: 'guest@example.com' }]);
-  expect((await db.query('select known_as from blocks')).rows).toEqual([{ known_as: 'guest' }]);
+  const names = await db.query('select known_as from blocks order by 1');
+  expect(names.rows).toEqual([{ known_as: 'A member' }, { known_as: 'guest' }]);
   await db.close();
 });

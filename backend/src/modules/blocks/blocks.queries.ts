@@ -26,12 +26,9 @@ export async function deleteBlock(db: Database, blockerId: string, blockedId: st
   return (await block.executeTakeFirstOrThrow()).numDeletedRows > 0;
 }
 
-/** One that is under review can still be blocked by whoever reported it or was invited to it. */
 export async function knowsOfCommunity(db: Database, viewerId: string, communityId: string): Promise<boolean> {
-  const { rows } = await sql`
-    select from communities where id = ${communityId} and (${couldViewCommunity(viewerId)}
-      or exists (select from memberships where community_id = ${communityId} and user_id = ${viewerId})
-      or exists (select from reports where reporter_id = ${viewerId} and target_id = ${communityId}))`.execute(db);
+  const { rows } =
+    await sql`select from communities where id = ${communityId} and ${couldViewCommunity(viewerId)}`.execute(db);
   return rows.length > 0;
 }
 

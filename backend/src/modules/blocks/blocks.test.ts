@@ -121,6 +121,7 @@ test('a community under review can be blocked by its reporters, and is missing t
   const [owner, stranger, ...reporters] = await named('Olu', 'Sam', 'Ana', 'Ben', 'Cai');
   const { id } = await newCommunity(owner);
   for (const reporter of reporters) await report(reporter, 'community', id);
+  await report(reporters[0], 'community', id);
   const statusFor = async (member) => (await member.post('/blocks', { community_id: id })).status;
   expect([await statusFor(reporters[2]), await statusFor(stranger)]).toEqual([200, 404]);
 });

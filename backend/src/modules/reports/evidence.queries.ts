@@ -54,10 +54,10 @@ const EVIDENCE_OF: Record<ReportTarget['type'], EvidenceQuery> = {
       array_remove(array[photo_id::text], null) as photo_ids, '[]'::json as messages
     from plans where id = ${id} and (${reportedBefore} or ${couldViewPlan(reporterId)})`,
 
-  community: (reporterId, id, reportedBefore) => sql`
+  community: (reporterId, id) => sql`
     select owner_id as subject_id, name as title, description as text,
       array_remove(array[cover_id::text], null) as photo_ids, '[]'::json as messages
-    from communities where id = ${id} and (${reportedBefore} or ${couldViewCommunity(reporterId)})`,
+    from communities where id = ${id} and ${couldViewCommunity(reporterId)}`,
 };
 
 /** Undefined unless the reporter can or once could see the target. */

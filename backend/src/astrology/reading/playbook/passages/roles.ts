@@ -433,7 +433,7 @@ export const ROLES: Record<Category, Record<Sign, readonly string[]>> = {
     ],
     libra: [
       'The other side of the lesson is for {name} to argue, as Libra can always see it.',
-      'Do the hard part together, {name}, because a Libra thinks best with a partner.',
+      'Get some company for the hard part, {name}, because a Libra thinks best with a partner.',
     ],
     scorpio: [
       'Being a Scorpio, {name} should find out what the beginners’ version is leaving out.',
