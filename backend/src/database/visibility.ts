@@ -20,6 +20,14 @@ export function notBlocked(viewer: Who, other: Who): RawBuilder<boolean> {
   return sql`${other} not in (${blockedWith(viewer)})`;
 }
 
+/** Across a block, in either direction, a name stays as it was when the block was made. */
+export function nameKnownTo(viewer: Who, other: Who): RawBuilder<string> {
+  return sql`coalesce(
+    (select known_as from blocks where blocker_id = ${viewer} and blocked_id = ${other}),
+    (select blocker_known_as from blocks where blocker_id = ${other} and blocked_id = ${viewer}),
+    (select display_name from profiles where user_id = ${other}), 'A member')`;
+}
+
 export function notBlockedCommunity(viewer: Who, community: Who): RawBuilder<boolean> {
   return sql`${community} not in (select shut.community_id from community_blocks shut where shut.user_id = ${viewer})`;
 }

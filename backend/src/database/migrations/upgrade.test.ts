@@ -37,7 +37,10 @@ test('what the first release stored is whole after the later migrations', async 
   expect(await everything()).toMatchObject(before);
   const left = await db.query('select title from conversations join plans on plans.id = plan_id where had_leaver');
   expect(left.rows).toEqual([{ title: 'guest@example.com' }]);
-  const names = await db.query('select known_as from blocks order by 1');
-  expect(names.rows).toEqual([{ known_as: 'A member' }, { known_as: 'guest' }]);
+  const names = await db.query('select known_as, blocker_known_as from blocks order by 1');
+  expect(names.rows).toEqual([
+    { known_as: 'A member', blocker_known_as: 'guest' },
+    { known_as: 'guest', blocker_known_as: 'A member' },
+  ]);
   await db.close();
 });

@@ -58,6 +58,12 @@ export interface MemberTables {
     moderation: Generated<PhotoModeration>;
     created_at: DefaultedInstant;
   };
-  blocks: { blocker_id: string; blocked_id: string; known_as: string; created_at: DefaultedInstant };
+  blocks: {
+    blocker_id: string;
+    blocked_id: string;
+    known_as: string;
+    blocker_known_as: string;
+    created_at: DefaultedInstant;
+  };
   community_blocks: { user_id: string; community_id: string; known_as: string; created_at: DefaultedInstant };
 }

@@ -4,7 +4,7 @@ import type { BlockedMember } from '../../../../contract/blocks';
 import { PAGE_SIZE } from '../../../../contract/limits';
 import type { Database } from '../../database/connection';
 import type { Tables } from '../../database/tables';
-import { couldViewCommunity, couldViewMember } from '../../database/visibility';
+import { couldViewCommunity, couldViewMember, nameKnownTo } from '../../database/visibility';
 import type { InstantAndId } from '../../shared/paging';
 
 export async function knowsOfMember(db: Database, viewerId: string, memberId: string): Promise<boolean> {
@@ -15,8 +15,9 @@ export async function knowsOfMember(db: Database, viewerId: string, memberId: st
 /** False when the block was there already. */
 export async function insertBlock(db: Database, blockerId: string, blockedId: string, now: Date): Promise<boolean> {
   const { rows } = await sql`
-    insert into blocks (blocker_id, blocked_id, created_at, known_as)
-    select ${blockerId}, user_id, ${now}, coalesce(display_name, 'A member') from profiles where user_id = ${blockedId}
+    insert into blocks (blocker_id, blocked_id, created_at, known_as, blocker_known_as)
+    select ${blockerId}, user_id, ${now}, ${nameKnownTo(blockerId, blockedId)}, ${nameKnownTo(blockedId, blockerId)}
+    from profiles where user_id = ${blockedId}
     on conflict do nothing returning blocked_id`.execute(db);
   return rows.length > 0;
 }

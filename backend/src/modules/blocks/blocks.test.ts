@@ -117,6 +117,23 @@ test('neither a member nor a community reaches its blocker by taking a new name'
   expect((await dataOf(ana.get('/blocks'))).map((row) => row.display_name)).toEqual(['Ben', name]);
 });
 
+test('neither side of a block learns a new name from the people they met, or by blocking back', async () => {
+  const [ana, ben] = await named('Ana', 'Ben');
+  const namesIn = async (member, path) => (await dataOf(member.get(path))).map((row) => row.display_name);
+  await connectMembers(ana, ben);
+  await block(ana, ben);
+  await dataOf(ana.put('/me/profile', { display_name: 'Nina' }));
+  await dataOf(ben.put('/me/profile', { display_name: 'Call me Ana' }));
+  expect([await namesIn(ana, '/me/met'), await namesIn(ben, '/me/met')]).toEqual([['Ben'], ['Ana']]);
+
+  await block(ben, ana);
+  expect(await namesIn(ben, '/blocks')).toEqual(['Ana']);
+  await dataOf(ana.delete(`/blocks/${ben.id}`));
+  expect(await namesIn(ana, '/me/met')).toEqual(['Ben']);
+  await dataOf(ben.delete(`/blocks/${ana.id}`));
+  expect(await namesIn(ben, '/me/met')).toEqual(['Nina']);
+});
+
 test('a community under review can be blocked by its reporters, and is missing to a stranger', async () => {
   const [owner, stranger, ...reporters] = await named('Olu', 'Sam', 'Ana', 'Ben', 'Cai');
   const { id } = await newCommunity(owner);
